@@ -1,0 +1,39 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+/** Packages that publish ES modules or JSX only, which Babel must compile for Jest. */
+const UNCOMPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@shopify',
+  'kysely',
+  'lucide-react-native',
+  'nativewind',
+  'standard-navigation',
+];
+
+const sharedConfig = {
+  transform: {
+    ...expoPreset.transform,
+    '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'],
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.ts'],
+      setupFiles: ['<rootDir>/test/setup/seed-property-tests.ts'],
+    },
+  ],
+};

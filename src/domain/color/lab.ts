@@ -1,0 +1,62 @@
+import { convertHexToLinearRgb, convertLinearRgbToHex, type Rgb } from './srgb';
+
+/** CIE 1976 L*a*b* under D65: lightness is 0–100, a and b roughly ±128. */
+export type Lab = [lightness: number, a: number, b: number];
+
+/** The polar form of Lab. Hue is in degrees, from 0 up to 360. */
+export interface Lch {
+  lightness: number;
+  chroma: number;
+  hue: number;
+}
+
+const CUBE_ROOT_THRESHOLD = 216 / 24389;
+const LINEAR_SLOPE = 841 / 108;
+const LINEAR_OFFSET = 4 / 29;
+
+function compressTristimulus(ratio: number): number {
+  return ratio > CUBE_ROOT_THRESHOLD ? Math.cbrt(ratio) : ratio * LINEAR_SLOPE + LINEAR_OFFSET;
+}
+
+function expandTristimulus(compressed: number): number {
+  const cube = compressed ** 3;
+  return cube > CUBE_ROOT_THRESHOLD ? cube : (compressed - LINEAR_OFFSET) / LINEAR_SLOPE;
+}
+
+/** Each row of the sRGB to XYZ matrix is divided by the D65 white, so white is (1, 1, 1). */
+export function convertLinearRgbToLab([red, green, blue]: Rgb): Lab {
+  const x = compressTristimulus(0.43388735 * red + 0.37622409 * green + 0.18988856 * blue);
+  const y = compressTristimulus(0.21263901 * red + 0.71516868 * green + 0.07219231 * blue);
+  const z = compressTristimulus(0.01775004 * red + 0.10944762 * green + 0.87280234 * blue);
+  return [116 * y - 16, 500 * (x - y), 200 * (y - z)];
+}
+
+/** Channels fall outside 0–1 for a color outside the sRGB gamut. */
+export function convertLabToLinearRgb([lightness, a, b]: Lab): Rgb {
+  const compressedY = (lightness + 16) / 116;
+  const x = expandTristimulus(compressedY + a / 500);
+  const y = expandTristimulus(compressedY);
+  const z = expandTristimulus(compressedY - b / 200);
+  return [
+    3.08039909 * x - 1.53738318 * y - 0.54301591 * z,
+    -0.92122336 * x + 1.8759675 * y + 0.04525586 * z,
+    0.05287394 * x - 0.20397696 * y + 1.15110302 * z,
+  ];
+}
+
+export function convertHexToLab(hex: string): Lab {
+  return convertLinearRgbToLab(convertHexToLinearRgb(hex));
+}
+
+export function convertLabToHex(lab: Lab): string {
+  return convertLinearRgbToHex(convertLabToLinearRgb(lab));
+}
+
+export function convertLabToLch([lightness, a, b]: Lab): Lch {
+  const hue = ((Math.atan2(b, a) * 180) / Math.PI + 360) % 360;
+  return { lightness, chroma: Math.hypot(a, b), hue };
+}
+
+export function convertHexToLch(hex: string): Lch {
+  return convertLabToLch(convertHexToLab(hex));
+}

@@ -1,0 +1,10 @@
+export interface Suggestion {
+  paintAId: string;
+  paintBId: string;
+  /** Share of paint A, in percent. */
+  ratioA: number;
+  /** Water strength, in percent. */
+  water: number;
+  predictedHex: string;
+  matchPct: number;
+}
