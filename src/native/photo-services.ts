@@ -1,0 +1,5 @@
+import type { PhotoServices } from '@/services/photo-services';
+
+export function createNativePhotoServices(): PhotoServices {
+  return {};
+}
