@@ -1,5 +1,6 @@
 import type { PhotoServices } from '@/services/photo-services';
+import { createPreviewPhotoStore } from './photo-store';
 
 export function createPreviewPhotoServices(): PhotoServices {
-  return {};
+  return { photoStore: createPreviewPhotoStore() };
 }

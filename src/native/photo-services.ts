@@ -1,5 +1,6 @@
 import type { PhotoServices } from '@/services/photo-services';
+import { createNativePhotoStore } from './photo-store';
 
 export function createNativePhotoServices(): PhotoServices {
-  return {};
+  return { photoStore: createNativePhotoStore() };
 }

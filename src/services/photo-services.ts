@@ -1,1 +1,5 @@
-export type PhotoServices = object;
+import type { PhotoStore } from './photo-store';
+
+export interface PhotoServices {
+  photoStore: PhotoStore;
+}
