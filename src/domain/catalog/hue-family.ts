@@ -1,0 +1,90 @@
+import { convertHexToLch, type Lch } from '../color/lab';
+import type { Paint } from '../paint';
+
+/** In the order of a maker's color chart: round the wheel from yellow, then earths and neutrals. */
+export const HUE_FAMILIES = [
+  'yellow',
+  'orange',
+  'red',
+  'pink',
+  'violet',
+  'blue',
+  'turquoise',
+  'green',
+  'earth',
+  'neutral',
+] as const;
+export type HueFamily = (typeof HUE_FAMILIES)[number];
+
+type ClassifiablePaint = Pick<Paint, 'hex' | 'pigments'>;
+
+/** The CIELAB hue angle, in degrees, between green and yellow. The wheel starts here. */
+const WHEEL_START_HUE = 104;
+
+/** Each sector runs from `minHue` up to the `minHue` of the sector before it. */
+const HUE_SECTORS: readonly { family: HueFamily; minHue: number }[] = [
+  { family: 'pink', minHue: 338 },
+  { family: 'violet', minHue: 299 },
+  { family: 'blue', minHue: 226 },
+  { family: 'turquoise', minHue: 172 },
+  { family: 'green', minHue: WHEEL_START_HUE },
+  { family: 'yellow', minHue: 66 },
+  { family: 'orange', minHue: 43 },
+  { family: 'red', minHue: 17 },
+  { family: 'pink', minHue: 0 },
+];
+
+const MAX_NEUTRAL_CHROMA = 10;
+const MIN_OLIVE_HUE = 90;
+const MAX_OLIVE_LIGHTNESS = 70;
+const MAX_BROWN_CHROMA = 48;
+const MAX_BROWN_LIGHTNESS = 72;
+const MIN_BROWN_HUE = 33;
+const MIN_PINK_TINT_LIGHTNESS = 62;
+const EARTH_PIGMENT_PATTERN = /^(PBr\d+|PY4[23]|PR10[12])$/;
+
+function isEarth({ pigments }: ClassifiablePaint, { lightness, chroma, hue }: Lch): boolean {
+  const hasOnlyEarthPigments =
+    pigments.length > 0 && pigments.every((code) => EARTH_PIGMENT_PATTERN.test(code));
+  const isBrown =
+    hue >= MIN_BROWN_HUE && chroma < MAX_BROWN_CHROMA && lightness < MAX_BROWN_LIGHTNESS;
+  return hue < WHEEL_START_HUE && (hasOnlyEarthPigments || isBrown);
+}
+
+/** Classifies by hue angle, except where painters name a color by its lightness or its pigment. */
+export function getHueFamily(paint: ClassifiablePaint): HueFamily {
+  const lch = convertHexToLch(paint.hex);
+  const { lightness, chroma, hue } = lch;
+  const sectorFamily = HUE_SECTORS.find(({ minHue }) => hue >= minHue)?.family ?? 'pink';
+
+  if (chroma < MAX_NEUTRAL_CHROMA) return 'neutral';
+  if (sectorFamily === 'yellow' && hue >= MIN_OLIVE_HUE && lightness < MAX_OLIVE_LIGHTNESS) {
+    return 'green';
+  }
+  if (isEarth(paint, lch)) return 'earth';
+  if (sectorFamily === 'red' && lightness >= MIN_PINK_TINT_LIGHTNESS) return 'pink';
+  return sectorFamily;
+}
+
+/** Earths and neutrals differ little in hue, so they run from light to dark. */
+function getPositionInFamily(hex: string, family: HueFamily): number {
+  const { lightness, hue } = convertHexToLch(hex);
+  if (family === 'neutral' || family === 'earth') return -lightness;
+  const wheelAngle = (WHEEL_START_HUE - hue + 360) % 360;
+  // Olives lie just past the start of the wheel, but belong at the end of the greens.
+  return family === 'green' && hue <= WHEEL_START_HUE ? wheelAngle + 360 : wheelAngle;
+}
+
+export function sortByColorWheel<T extends ClassifiablePaint>(paints: readonly T[]): T[] {
+  return paints
+    .map((paint) => {
+      const family = getHueFamily(paint);
+      return {
+        paint,
+        familyIndex: HUE_FAMILIES.indexOf(family),
+        position: getPositionInFamily(paint.hex, family),
+      };
+    })
+    .sort((left, right) => left.familyIndex - right.familyIndex || left.position - right.position)
+    .map(({ paint }) => paint);
+}

@@ -1,0 +1,77 @@
+import MiniSearch, { type Query, type SearchOptions } from 'minisearch';
+import type { Paint } from '../paint';
+import { getBasePigmentCode, getPigmentName } from './pigment-names';
+import { extractSearchTerms } from './search-terms';
+
+const MIN_TYPO_TERM_LENGTH = 4;
+const LABEL_FIELDS = ['name', 'aliases', 'brand', 'pigmentCodes'];
+const FIELD_BOOSTS = { name: 10, aliases: 1.5 };
+
+/**
+ * Each query term uses the first of these that finds a paint. A correctly spelled term therefore
+ * never returns near misses: "PY3" does not find PY35, and "green" does not find "grey".
+ */
+const LITERAL_STRATEGIES: readonly SearchOptions[] = [
+  { fields: ['pigmentCodes'] },
+  { fields: LABEL_FIELDS, prefix: true },
+  { fields: ['pigmentNames'], prefix: true },
+];
+const TYPO_STRATEGIES: readonly SearchOptions[] = [
+  { fields: [...LABEL_FIELDS, 'namePrefixes'], fuzzy: 1 },
+  { fields: [...LABEL_FIELDS, 'namePrefixes'], fuzzy: 2 },
+];
+
+/** MiniSearch measures edit distance to whole terms, so half-typed words need their own terms. */
+function listNamePrefixes(name: string): string[] {
+  return extractSearchTerms(name).flatMap((term) =>
+    Array.from({ length: term.length }, (_, length) => term.slice(0, length)).slice(
+      MIN_TYPO_TERM_LENGTH + 1,
+    ),
+  );
+}
+
+function createIndex(paints: readonly Paint[]): MiniSearch {
+  const index = new MiniSearch({
+    fields: [...LABEL_FIELDS, 'pigmentNames', 'namePrefixes'],
+    tokenize: extractSearchTerms,
+  });
+  index.addAll(
+    paints.map((paint, paintIndex) => ({
+      id: paintIndex,
+      name: paint.name,
+      aliases: paint.aliases.join(' '),
+      brand: paint.brand,
+      pigmentCodes: [...paint.pigments, ...paint.pigments.map(getBasePigmentCode)].join(' '),
+      pigmentNames: paint.pigments.map(getPigmentName).join(' '),
+      namePrefixes: listNamePrefixes(paint.name).join(' '),
+    })),
+  );
+  return index;
+}
+
+function createTermQuery(index: MiniSearch, term: string): Query {
+  // A pigment code that is one digit off is another pigment, not a typo.
+  const allowsTypos = term.length >= MIN_TYPO_TERM_LENGTH && !/\d/.test(term);
+  const strategies = allowsTypos ? [...LITERAL_STRATEGIES, ...TYPO_STRATEGIES] : LITERAL_STRATEGIES;
+  const strategy = strategies.find((options) => index.search(term, options).length > 0);
+  return { ...strategy, queries: [term] };
+}
+
+export type PaintSearch = (query: string) => readonly Paint[];
+
+/**
+ * Returns a search over the name, aliases, brand and pigments of `paints`, best match first.
+ * A blank query returns `paints` unchanged. The first other query builds the index.
+ */
+export function createPaintSearch(paints: readonly Paint[]): PaintSearch {
+  let cachedIndex: MiniSearch | undefined;
+
+  return (query) => {
+    if (query.trim() === '') return paints;
+    const index = (cachedIndex ??= createIndex(paints));
+    const queries = extractSearchTerms(query).map((term) => createTermQuery(index, term));
+    return index
+      .search({ combineWith: 'AND', queries }, { boost: FIELD_BOOSTS })
+      .map(({ id }) => paints[id as number]);
+  };
+}
