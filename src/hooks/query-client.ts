@@ -1,0 +1,15 @@
+import { QueryClient } from '@tanstack/react-query';
+
+/**
+ * All data is local and changes only through this app's mutations, so queries ignore the network,
+ * never go stale by age and are not retried. An infinite gcTime starts no timers.
+ */
+export function createQueryClient(): QueryClient {
+  const sharedOptions = { networkMode: 'always', retry: false, gcTime: Infinity } as const;
+  return new QueryClient({
+    defaultOptions: {
+      queries: { ...sharedOptions, staleTime: Infinity },
+      mutations: sharedOptions,
+    },
+  });
+}

@@ -1,0 +1,9 @@
+/** Key prefixes. A mutation invalidates the prefix of each entity that it can change. */
+export const QUERY_KEYS = {
+  paints: ['paints'],
+  paintUsage: ['paintUsage'],
+  palettes: ['palettes'],
+  photos: ['photos'],
+  recipes: ['recipes'],
+  settings: ['settings'],
+} as const;
