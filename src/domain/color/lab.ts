@@ -1,4 +1,10 @@
-import { convertHexToLinearRgb, convertLinearRgbToHex, type Rgb } from './srgb';
+import {
+  convertHexToPackedRgb,
+  convertLinearRgbToHex,
+  LINEAR_BY_BYTE,
+  type PackedRgb,
+  type Rgb,
+} from './srgb';
 
 /** CIE 1976 L*a*b* under D65: lightness is 0–100, a and b roughly ±128. */
 export type Lab = [lightness: number, a: number, b: number];
@@ -10,12 +16,15 @@ export interface Lch {
   hue: number;
 }
 
+// Hermes looks up the global `Math` on every use, which costs as much as the call.
+const { cbrt } = Math;
+
 const CUBE_ROOT_THRESHOLD = 216 / 24389;
 const LINEAR_SLOPE = 841 / 108;
 const LINEAR_OFFSET = 4 / 29;
 
 function compressTristimulus(ratio: number): number {
-  return ratio > CUBE_ROOT_THRESHOLD ? Math.cbrt(ratio) : ratio * LINEAR_SLOPE + LINEAR_OFFSET;
+  return ratio > CUBE_ROOT_THRESHOLD ? cbrt(ratio) : ratio * LINEAR_SLOPE + LINEAR_OFFSET;
 }
 
 function expandTristimulus(compressed: number): number {
@@ -24,11 +33,28 @@ function expandTristimulus(compressed: number): number {
 }
 
 /** Each row of the sRGB to XYZ matrix is divided by the D65 white, so white is (1, 1, 1). */
-export function convertLinearRgbToLab([red, green, blue]: Rgb): Lab {
+function writeLinearRgbAsLab(red: number, green: number, blue: number, lab: Lab): Lab {
   const x = compressTristimulus(0.43388735 * red + 0.37622409 * green + 0.18988856 * blue);
   const y = compressTristimulus(0.21263901 * red + 0.71516868 * green + 0.07219231 * blue);
   const z = compressTristimulus(0.01775004 * red + 0.10944762 * green + 0.87280234 * blue);
-  return [116 * y - 16, 500 * (x - y), 200 * (y - z)];
+  lab[0] = 116 * y - 16;
+  lab[1] = 500 * (x - y);
+  lab[2] = 200 * (y - z);
+  return lab;
+}
+
+export function convertLinearRgbToLab([red, green, blue]: Rgb): Lab {
+  return writeLinearRgbAsLab(red, green, blue, [0, 0, 0]);
+}
+
+/** Writes the result to `lab` and returns it, so that a loop can reuse one array. */
+export function convertPackedRgbToLab(packedRgb: PackedRgb, lab: Lab = [0, 0, 0]): Lab {
+  return writeLinearRgbAsLab(
+    LINEAR_BY_BYTE[packedRgb >> 16],
+    LINEAR_BY_BYTE[(packedRgb >> 8) & 0xff],
+    LINEAR_BY_BYTE[packedRgb & 0xff],
+    lab,
+  );
 }
 
 /** Channels fall outside 0–1 for a color outside the sRGB gamut. */
@@ -45,7 +71,7 @@ export function convertLabToLinearRgb([lightness, a, b]: Lab): Rgb {
 }
 
 export function convertHexToLab(hex: string): Lab {
-  return convertLinearRgbToLab(convertHexToLinearRgb(hex));
+  return convertPackedRgbToLab(convertHexToPackedRgb(hex));
 }
 
 export function convertLabToHex(lab: Lab): string {

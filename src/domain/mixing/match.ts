@@ -12,3 +12,8 @@ export function computeMatchPct(predictedHex: string, targetHex: string): number
   const deltaE = computeDeltaE2000(convertHexToLab(predictedHex), convertHexToLab(targetHex));
   return convertDeltaEToMatchPct(deltaE);
 }
+
+/** Returns the largest ΔE that `convertDeltaEToMatchPct` maps to `matchPct` or more. */
+export function getMaxDeltaE(matchPct: number): number {
+  return matchPct <= 0 ? Infinity : (100.5 - matchPct) / 2.5;
+}

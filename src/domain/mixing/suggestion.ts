@@ -8,3 +8,11 @@ export interface Suggestion {
   predictedHex: string;
   matchPct: number;
 }
+
+/** A wash of one paint and water. */
+export interface SinglePaintSuggestion extends Pick<
+  Suggestion,
+  'water' | 'predictedHex' | 'matchPct'
+> {
+  paintId: string;
+}

@@ -1,0 +1,131 @@
+import { computeDeltaE2000 } from '../../color/delta-e-2000';
+import { convertPackedRgbToLab, type Lab } from '../../color/lab';
+import type { Task } from '../../task';
+import { END_OF_LIST, LAYER_HEIGHT, type ColorGrid, type GridNode } from './color-grid';
+import { ColorRanking, type ColorMatch, type RankingLimits } from './color-ranking';
+import {
+  boundChromaticPart,
+  boundLightnessPart,
+  createSearchTarget,
+  type SearchTarget,
+} from './delta-e-bounds';
+
+/** Subtracted from each bound, so that floating-point error cannot prune a tie. */
+const ROUNDING_MARGIN = 1e-6;
+
+interface PendingNode {
+  node: GridNode;
+  chromaticBound: number;
+  /** A lower bound on ΔE² for the node's colors. */
+  bound: number;
+}
+
+interface Search {
+  grid: ColorGrid;
+  target: SearchTarget;
+  ranking: ColorRanking;
+  /** Sorted by descending bound, so the most promising node is last. */
+  queue: PendingNode[];
+}
+
+const scratchLab: Lab = [0, 0, 0];
+
+function boundLayers(target: SearchTarget, minLayer: number, maxLayer: number): number {
+  return boundLightnessPart(target, minLayer * LAYER_HEIGHT, (maxLayer + 1) * LAYER_HEIGHT);
+}
+
+function canEnterRanking({ maxDeltaE }: ColorRanking, bound: number): boolean {
+  return bound <= maxDeltaE * maxDeltaE;
+}
+
+function enqueueNode({ target, ranking, queue }: Search, node: GridNode): void {
+  const lightnessBound = boundLayers(target, node.minLayer, node.maxLayer) - ROUNDING_MARGIN;
+  if (!canEnterRanking(ranking, lightnessBound)) return;
+  const chromaticBound = boundChromaticPart(target, node.region) - ROUNDING_MARGIN;
+  const bound = lightnessBound + chromaticBound;
+  if (!canEnterRanking(ranking, bound)) return;
+
+  let index = queue.length;
+  for (; index > 0 && queue[index - 1].bound < bound; index--) queue[index] = queue[index - 1];
+  queue[index] = { node, chromaticBound, bound };
+}
+
+function scanCell({ grid, target, ranking }: Search, cell: number, bound: number): void {
+  const { colors, groupSize, nextColorByColor } = grid;
+  const { deltaEByGroup } = ranking;
+  let colorIndex = grid.firstColorByCell[cell];
+  for (; colorIndex !== END_OF_LIST; colorIndex = nextColorByColor[colorIndex]) {
+    const group = (colorIndex / groupSize) | 0;
+    const groupDeltaE = deltaEByGroup[group];
+    if (bound > groupDeltaE * groupDeltaE) continue;
+    const lab = convertPackedRgbToLab(colors[colorIndex], scratchLab);
+    const deltaE = computeDeltaE2000(lab, target.lab);
+    if (deltaE <= ranking.maxDeltaE) ranking.addMatch(group, colorIndex, deltaE);
+  }
+}
+
+/** Scans a column from `firstLayer` in `direction`, which must lead away from the target. */
+function scanLayers(
+  search: Search,
+  { node, chromaticBound }: PendingNode,
+  firstLayer: number,
+  direction: 1 | -1,
+): void {
+  for (
+    let layer = firstLayer;
+    layer >= node.minLayer && layer <= node.maxLayer;
+    layer += direction
+  ) {
+    const bound = chromaticBound + boundLayers(search.target, layer, layer);
+    if (!canEnterRanking(search.ranking, bound)) return;
+    scanCell(search, node.firstCell + layer, bound);
+  }
+}
+
+/** Visits the most promising node. Returns false when no node can change the ranking. */
+function visitNextNode(search: Search): boolean {
+  const pending = search.queue.pop();
+  if (!pending || !canEnterRanking(search.ranking, pending.bound)) return false;
+  const { children, minLayer, maxLayer } = pending.node;
+  if (children.length > 0) {
+    for (let index = 0; index < children.length; index++) enqueueNode(search, children[index]);
+  } else {
+    const targetLayer = Math.floor(search.target.lightness / LAYER_HEIGHT);
+    const nearestLayer = Math.min(Math.max(targetLayer, minLayer), maxLayer);
+    scanLayers(search, pending, nearestLayer, 1);
+    scanLayers(search, pending, nearestLayer - 1, -1);
+  }
+  return true;
+}
+
+function startSearch(grid: ColorGrid, targetLab: Lab, limits: RankingLimits): Search {
+  const ranking = new ColorRanking(grid.colors.length / grid.groupSize, limits);
+  const search: Search = { grid, target: createSearchTarget(targetLab), ranking, queue: [] };
+  if (grid.root) enqueueNode(search, grid.root);
+  return search;
+}
+
+/**
+ * Returns each group's nearest color, best first, within `limits`. The search is a best-first
+ * branch and bound, and its result equals that of testing every color.
+ */
+export function searchColorGrid(
+  grid: ColorGrid,
+  targetLab: Lab,
+  limits: RankingLimits,
+): ColorMatch[] {
+  const search = startSearch(grid, targetLab, limits);
+  while (visitNextNode(search));
+  return search.ranking.listMatches();
+}
+
+/** `searchColorGrid` as a task, for limits that admit much of the grid. */
+export function* searchColorGridInSteps(
+  grid: ColorGrid,
+  targetLab: Lab,
+  limits: RankingLimits,
+): Task<ColorMatch[]> {
+  const search = startSearch(grid, targetLab, limits);
+  while (visitNextNode(search)) yield 0;
+  return search.ranking.listMatches();
+}
