@@ -1,6 +1,15 @@
+import { AlphaType, ColorType, ImageFormat, Skia } from '@shopify/react-native-skia';
+import { createSkiaImageCodec } from '@/services/image-codec';
 import type { PhotoServices } from '@/services/photo-services';
+import { createNativeImageCompressor } from './image-compressor';
+import { createNativePhotoPicker } from './photo-picker';
 import { createNativePhotoStore } from './photo-store';
 
 export function createNativePhotoServices(): PhotoServices {
-  return { photoStore: createNativePhotoStore() };
+  return {
+    photoPicker: createNativePhotoPicker(),
+    imageCompressor: createNativeImageCompressor(),
+    imageCodec: createSkiaImageCodec({ Skia, AlphaType, ColorType, ImageFormat }),
+    photoStore: createNativePhotoStore(),
+  };
 }

@@ -1,0 +1,36 @@
+import { PhotoImportError } from '@/domain/photo/photo-import';
+import { PHOTO_DIRECTORY } from '@/services/photo-store';
+
+import { getTimestamp, runTransaction, type Library } from './library';
+import { pickPhoto } from './pick-photo';
+import { updateSettings } from './settings';
+
+/**
+ * Lets the painter pick a photo, stores it and makes it the open one. Resolves to its id, or to
+ * null if the painter cancels. A failure leaves neither a file nor a row.
+ */
+export async function importPhoto(library: Library, onPicked?: () => void): Promise<string | null> {
+  const { photoStore } = library.services;
+  const photo = await pickPhoto(library.services, onPicked);
+  if (!photo) return null;
+
+  const id = library.services.createId();
+  const fileUri = `${PHOTO_DIRECTORY}/${id}.jpg`;
+  const { width, height } = photo.raster;
+  try {
+    // The file goes first, so that a row never refers to a file that was not written.
+    await photoStore.writeFile(fileUri, photo.jpeg);
+    await runTransaction(library, async (transaction) => {
+      await transaction.db
+        .insertInto('photos')
+        .values({ id, fileUri, width, height, createdAt: getTimestamp(library) })
+        .execute();
+      await updateSettings(transaction, { lastPhotoId: id });
+    });
+    return id;
+  } catch (error) {
+    // If this fails too, the next start removes the file as an orphan.
+    await photoStore.deleteFile(fileUri).catch(() => undefined);
+    throw new PhotoImportError('writeFailed', error);
+  }
+}
