@@ -1,0 +1,77 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+import { describeColor } from '@/domain/color/describe-color';
+import { convertHsvToHex } from '@/domain/color/hsv';
+import { createAdjustableProps } from '../adjustable-props';
+import { SliderThumb } from '../slider-thumb';
+import { useMeasuredSize } from '../use-measured-size';
+import type { HsvSelection } from './use-hsv-selection';
+
+const THUMB_SIZE = 28;
+const ACCESSIBILITY_STEP_DEGREES = 10;
+
+const TRACK = (
+  <LinearGradient
+    colors={['#FF0000', '#FFFF00', '#00FF00', '#00FFFF', '#0000FF', '#FF00FF', '#FF0000']}
+    start={{ x: 0.05, y: 0 }}
+    end={{ x: 0.95, y: 0 }}
+    style={{ height: 24, borderRadius: 12 }}
+  />
+);
+
+interface HueSliderProps {
+  selection: HsvSelection;
+  hue: number;
+}
+
+export function HueSlider({ selection, hue }: HueSliderProps): ReactElement {
+  const { hsv, dragTo, endDrag, stepTo } = selection;
+  const [size, handleLayout] = useMeasuredSize();
+  const travel = size ? size.width - THUMB_SIZE : 1;
+  const hueHex = convertHsvToHex({ hue, saturation: 1, value: 1 });
+
+  const gesture = useMemo(() => {
+    const moveToTouch = ({ x }: { x: number }): void => {
+      'worklet';
+      dragTo({ hue: 360 * clamp((x - THUMB_SIZE / 2) / travel, 0, 1) });
+    };
+    return Gesture.Pan()
+      .minDistance(0)
+      .onBegin(moveToTouch)
+      .onUpdate(moveToTouch)
+      .onFinalize(endDrag);
+  }, [dragTo, endDrag, travel]);
+
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: THUMB_SIZE / 2 + (hsv.get().hue / 360) * travel }],
+  }));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        collapsable={false}
+        className="h-11 justify-center"
+        onLayout={handleLayout}
+        {...createAdjustableProps({
+          label: 'Hue',
+          min: 0,
+          max: 360,
+          value: hue,
+          valueText: `${Math.round(hue)} degrees, ${describeColor(hueHex)}`,
+          onStep: (direction) =>
+            stepTo({ hue: (hue + direction * ACCESSIBILITY_STEP_DEGREES + 360) % 360 }),
+        })}
+      >
+        {TRACK}
+        <Animated.View
+          style={[{ position: 'absolute', top: '50%', pointerEvents: 'none' }, thumbStyle]}
+        >
+          {size && <SliderThumb hex={hueHex} size={THUMB_SIZE} />}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}

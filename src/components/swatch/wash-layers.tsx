@@ -1,0 +1,69 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { computeGrainOpacity, computeUnderlayHex } from './texture-compensation';
+import { hasSheen, type Wash } from './wash';
+import { SHEEN_TEXTURE, WASH_TEXTURES } from './wash-textures';
+
+const GRADIENT_START = { x: 0.08, y: 0.4 };
+const GRADIENT_END = { x: 1, y: 0.6 };
+
+const styles = StyleSheet.create({
+  // Inset, so that rounding to pixels never shows the color beyond the outline texture.
+  underlay: { position: 'absolute', top: 1, right: 1, bottom: 1, left: 1 },
+  halfUnderlay: { position: 'absolute', top: 1, right: 1, bottom: 1, left: 0 },
+  texture: { position: 'absolute', width: '100%', height: '100%' },
+});
+
+interface WashLayersProps extends Wash {
+  shape: keyof typeof WASH_TEXTURES;
+  /** Any integer. It mirrors the textures, so that neighboring swatches differ. */
+  variation?: number;
+}
+
+/**
+ * Fills its parent with a wash made of cheap views: the color, a paper grain over it, and an
+ * outline that is opaque paper outside the brushed edge.
+ */
+export function WashLayers({
+  hexes,
+  effects = [],
+  shape,
+  variation = 0,
+}: WashLayersProps): ReactElement {
+  const textures = WASH_TEXTURES[shape][effects.includes('granulating') ? 'coarse' : 'fine'];
+  const grainOpacity = computeGrainOpacity(hexes[0]);
+  const [firstHex, secondHex, ...otherHexes] = hexes.map((hex) =>
+    computeUnderlayHex(hex, grainOpacity),
+  );
+  const underlayStyle = shape === 'half' ? styles.halfUnderlay : styles.underlay;
+  const mirrorStyle = {
+    transform: [{ scaleX: variation & 2 ? -1 : 1 }, { scaleY: variation & 1 ? -1 : 1 }],
+  };
+  const renderTexture = (source: number, opacity: number): ReactElement => (
+    <Image
+      source={source}
+      resizeMode="stretch"
+      fadeDuration={0}
+      style={[styles.texture, mirrorStyle, { opacity }]}
+    />
+  );
+
+  return (
+    <>
+      {hexes.length === 1 ? (
+        <View style={[underlayStyle, { backgroundColor: firstHex }]} />
+      ) : (
+        <LinearGradient
+          colors={[firstHex, secondHex, ...otherHexes]}
+          start={GRADIENT_START}
+          end={GRADIENT_END}
+          style={underlayStyle}
+        />
+      )}
+      {renderTexture(textures.grain, grainOpacity)}
+      {hasSheen(effects) && renderTexture(SHEEN_TEXTURE, hexes.length === 1 ? 0.15 : 1)}
+      {renderTexture(textures.outline, 1)}
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+import { Fraunces_500Medium } from '@expo-google-fonts/fraunces/500Medium';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+
+/** The keys are the family names in tailwind.config.js. */
+export const FONTS = { Fraunces_500Medium, Inter_400Regular, Inter_500Medium, Inter_600SemiBold };

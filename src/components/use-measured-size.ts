@@ -1,0 +1,18 @@
+import { useCallback, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+/** Returns a view's size, null before its first layout, and the `onLayout` handler to give it. */
+export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size | null>(null);
+  const handleLayout = useCallback((event: LayoutChangeEvent) => {
+    const { width, height } = event.nativeEvent.layout;
+    // A hidden screen reports no size; keeping the last one spares a remount when it returns.
+    if (width > 0) setSize({ width, height });
+  }, []);
+  return [size, handleLayout];
+}
