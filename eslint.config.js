@@ -72,14 +72,14 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    files: ['src/*.ts', 'src/*.tsx'],
+    files: ['src/startup/**'],
     rules: {
       'no-restricted-imports': [
         'error',
         {
           patterns: [
             TOOLING_IMPORTS,
-            { regex: '^(@|\\.)/native/', message: 'Only index.ts imports src/native.' },
+            { regex: '^(@|\\.\\.)/native/', message: 'Only index.ts imports src/native.' },
           ],
         },
       ],

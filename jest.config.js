@@ -35,5 +35,21 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       setupFiles: ['<rootDir>/test/setup/seed-property-tests.ts'],
     },
+    {
+      ...sharedConfig,
+      displayName: 'ui',
+      preset: 'jest-expo',
+      testEnvironment: '<rootDir>/test/setup/canvaskit-environment.js',
+      testMatch: ['**/*.test.tsx'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      moduleNameMapper: {
+        ...sharedConfig.moduleNameMapper,
+        // expo-router's test helper swaps in Reanimated's mock, which lacks what Sortables needs.
+        '^react-native-reanimated/mock$':
+          '<rootDir>/node_modules/react-native-reanimated/src/index.ts',
+      },
+      setupFiles: ['<rootDir>/test/setup/seed-property-tests.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup/mock-native-modules.ts'],
+    },
   ],
 };

@@ -1,0 +1,14 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const rootDirectory = path.dirname(__dirname);
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [rootDirectory];
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, {
+  input: path.join(rootDirectory, 'global.css'),
+  configPath: path.join(rootDirectory, 'tailwind.config.js'),
+  disableTypeScriptGeneration: true,
+});

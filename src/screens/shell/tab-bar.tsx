@@ -1,0 +1,66 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import Blend from 'lucide-react-native/icons/blend';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ImageIcon from 'lucide-react-native/icons/image';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Palette from 'lucide-react-native/icons/palette';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+
+export const TABS = [
+  { routeName: '(palette)', title: 'Palette', icon: Palette },
+  { routeName: '(catalog)', title: 'Catalogue', icon: LayoutGrid },
+  { routeName: '(mix)', title: 'Mix', icon: Blend },
+  { routeName: '(reference)', title: 'Reference', icon: ImageIcon },
+  { routeName: '(book)', title: 'Mixing Book', icon: BookOpen },
+];
+
+/** Five labels share the width, so they scale less than other text, as the platforms' own do. */
+const MAX_LABEL_SCALE = 1.15;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  function selectTab(index: number): void {
+    const route = state.routes[index];
+    // The focused tab's stack listens for this event and returns to its first screen.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (index !== state.index) navigation.navigate(route.name);
+  }
+
+  return (
+    <View className="border-t border-border bg-card" style={{ paddingBottom: insets.bottom }}>
+      <View role="tablist" className="w-full max-w-content flex-row self-center px-1">
+        {TABS.map(({ routeName, title, icon }, index) => {
+          const isSelected = index === state.index;
+          const tone = isSelected ? 'ink' : 'muted';
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              label={title}
+              aria-selected={isSelected}
+              onPress={() => selectTab(index)}
+              className="grow basis-0 items-center gap-0.5 pb-1.5 pt-1.5"
+            >
+              <View
+                className={`rounded-full px-3.5 py-[3px] ${isSelected ? 'bg-sunken' : 'bg-transparent'}`}
+              >
+                <Icon icon={icon} size={22} tone={tone} />
+              </View>
+              <Text
+                variant="micro"
+                tone={tone}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                className="-mx-3 text-center"
+              >
+                {title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

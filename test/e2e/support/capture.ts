@@ -1,0 +1,60 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import tailwindConfig from '../../../tailwind.config';
+
+const OUTPUT_DIRECTORY = 'build/screenshots';
+/** Longer than every transition, so that a capture shows the final frame. */
+const SETTLE_MS = 450;
+const EXTRA_VIEWPORTS = {
+  small: { width: 320, height: 568 },
+  tablet: { width: 820, height: 1180 },
+};
+
+/** A browser ignores the system's font scale, so this doubles the type scale instead. */
+const LARGE_TEXT_CSS = Object.entries(tailwindConfig.theme.extend.fontSize)
+  .map(([name, [fontSize, lineHeight]]) => {
+    const scale = { title: 1.3 }[name] ?? 2;
+    return `.text-${name}:not([role="tab"] *) { font-size: calc(${fontSize} * ${scale}) !important; line-height: calc(${lineHeight} * ${scale}) !important; }`;
+  })
+  .join('\n');
+
+async function saveScreenshot(page: Page, variant: string, name: string) {
+  await page.waitForTimeout(SETTLE_MS);
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png` });
+}
+
+async function expectAccessible(page: Page, name: string) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    // A phone scrolls by touch and by screen reader gesture, neither of which needs a tab stop.
+    .disableRules(['scrollable-region-focusable'])
+    .analyze();
+  const seriousViolations = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`);
+  expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
+}
+
+/**
+ * Saves the current state in light and dark, and checks its accessibility in both.
+ * With `allSizes`, also saves it on a small phone, on a tablet and with 200% text.
+ */
+export async function capture(page: Page, name: string, { allSizes = false } = {}) {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await saveScreenshot(page, colorScheme, name);
+    await expectAccessible(page, `${name} (${colorScheme})`);
+  }
+  await page.emulateMedia({ colorScheme: 'light' });
+  if (!allSizes) return;
+
+  const phoneViewport = page.viewportSize();
+  for (const [variant, viewport] of Object.entries(EXTRA_VIEWPORTS)) {
+    await page.setViewportSize(viewport);
+    await saveScreenshot(page, variant, name);
+  }
+  await page.setViewportSize(phoneViewport);
+  const style = await page.addStyleTag({ content: LARGE_TEXT_CSS });
+  await saveScreenshot(page, 'large-text', name);
+  await style.evaluate((element) => element.remove());
+}
