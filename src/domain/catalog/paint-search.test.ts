@@ -27,6 +27,8 @@ describe('createPaintSearch', () => {
     ['winsor blue', 'Phthalo Blue (Green Shade)'],
     ['quinacrod', 'Quinacridone Rose'],
     ['daniel smith indigo', 'Indigo'],
+    ['sapgreen', 'Sap Green'],
+    ['ultra marine', 'French Ultramarine'],
     ['stannate', 'Cerulean Blue'],
     ['pb15', 'Primary Cyan'],
     ['PB15:3', 'Primary Cyan'],

@@ -1,4 +1,4 @@
-import MiniSearch, { type Query, type SearchOptions } from 'minisearch';
+import MiniSearch, { type Query, type SearchOptions, type SearchResult } from 'minisearch';
 import type { Paint } from '../paint';
 import { getBasePigmentCode, getPigmentName } from './pigment-names';
 import { extractSearchTerms } from './search-terms';
@@ -14,7 +14,7 @@ const FIELD_BOOSTS = { name: 10, aliases: 1.5 };
 const LITERAL_STRATEGIES: readonly SearchOptions[] = [
   { fields: ['pigmentCodes'] },
   { fields: LABEL_FIELDS, prefix: true },
-  { fields: ['pigmentNames'], prefix: true },
+  { fields: ['pigmentNames', 'unspacedName'], prefix: true },
 ];
 const TYPO_STRATEGIES: readonly SearchOptions[] = [
   { fields: [...LABEL_FIELDS, 'namePrefixes'], fuzzy: 1 },
@@ -32,7 +32,7 @@ function listNamePrefixes(name: string): string[] {
 
 function createIndex(paints: readonly Paint[]): MiniSearch {
   const index = new MiniSearch({
-    fields: [...LABEL_FIELDS, 'pigmentNames', 'namePrefixes'],
+    fields: [...LABEL_FIELDS, 'pigmentNames', 'unspacedName', 'namePrefixes'],
     tokenize: extractSearchTerms,
   });
   index.addAll(
@@ -43,6 +43,7 @@ function createIndex(paints: readonly Paint[]): MiniSearch {
       brand: paint.brand,
       pigmentCodes: [...paint.pigments, ...paint.pigments.map(getBasePigmentCode)].join(' '),
       pigmentNames: paint.pigments.map(getPigmentName).join(' '),
+      unspacedName: extractSearchTerms(paint.name).join(''),
       namePrefixes: listNamePrefixes(paint.name).join(' '),
     })),
   );
@@ -57,6 +58,11 @@ function createTermQuery(index: MiniSearch, term: string): Query {
   return { ...strategy, queries: [term] };
 }
 
+function searchAllTerms(index: MiniSearch, terms: readonly string[]): SearchResult[] {
+  const queries = terms.map((term) => createTermQuery(index, term));
+  return index.search({ combineWith: 'AND', queries }, { boost: FIELD_BOOSTS });
+}
+
 export type PaintSearch = (query: string) => readonly Paint[];
 
 /**
@@ -64,14 +70,15 @@ export type PaintSearch = (query: string) => readonly Paint[];
  * A blank query returns `paints` unchanged. The first other query builds the index.
  */
 export function createPaintSearch(paints: readonly Paint[]): PaintSearch {
-  let cachedIndex: MiniSearch | undefined;
+  let index: MiniSearch | undefined;
 
   return (query) => {
     if (query.trim() === '') return paints;
-    const index = (cachedIndex ??= createIndex(paints));
-    const queries = extractSearchTerms(query).map((term) => createTermQuery(index, term));
-    return index
-      .search({ combineWith: 'AND', queries }, { boost: FIELD_BOOSTS })
-      .map(({ id }) => paints[id as number]);
+    index ??= createIndex(paints);
+    const terms = extractSearchTerms(query);
+    let results = searchAllTerms(index, terms);
+    // A word may have been typed as two, as in "ultra marine".
+    if (results.length === 0) results = searchAllTerms(index, [terms.join('')]);
+    return results.map(({ id }) => paints[id as number]);
   };
 }
