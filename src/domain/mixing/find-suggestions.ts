@@ -5,7 +5,7 @@ import { convertDeltaEToMatchPct } from './match';
 import type { MixIndex } from './mix-index';
 import { WATER_STEPS } from './mix-settings';
 import type { MixingModel } from './mixing-model';
-import { findNearestInList, type ColorMatch } from './search/color-ranking';
+import { findNearestInList } from './search/color-ranking';
 import {
   computePairColors,
   createSuggestion,
@@ -18,15 +18,12 @@ import type { SinglePaintSuggestion, Suggestion } from './suggestion';
 
 const MAX_SUGGESTION_COUNT = 5;
 
-/** Describes a match in `index.grid`. */
-export function convertMatchToSuggestion(index: MixIndex, match: ColorMatch): Suggestion {
-  const pair = index.pairs[Math.floor(match.colorIndex / SETTING_COUNT)];
-  return createSuggestion(pair, index.grid.colors, match);
-}
-
 function findNearestMixes(index: MixIndex, targetHex: string, maxCount: number): Suggestion[] {
   const matches = searchColorGrid(index.grid, convertHexToLab(targetHex), { maxCount });
-  return matches.map((match) => convertMatchToSuggestion(index, match));
+  return matches.map((match) => {
+    const pair = index.pairs[Math.floor(match.colorIndex / SETTING_COUNT)];
+    return createSuggestion(pair, index.grid.colors, match);
+  });
 }
 
 /**

@@ -1,7 +1,13 @@
 import type { Paint } from '../paint';
 import { mapInSteps, runTask, scaleProgress, type Task, type TaskOptions } from '../task';
 import type { MixablePaint, MixingModel } from './mixing-model';
-import { buildColorGrid, computeCell, type ColorGrid } from './search/color-grid';
+import {
+  buildColorGrid,
+  createGridEntries,
+  setGridEntries,
+  type ColorGrid,
+  type GridEntries,
+} from './search/color-grid';
 import {
   computePairColors,
   computeSinglePaintColors,
@@ -19,8 +25,6 @@ export interface MixIndex {
   readonly pairs: readonly PaintPair[];
   /** Has one group of colors for each of `pairs`. */
   readonly grid: ColorGrid;
-  /** The grid cell of each color, kept for the next build to reuse. */
-  readonly cells: Int32Array;
   /** The packed color of each paint alone, at each water step. */
   readonly singlePaintColors: Int32Array;
 }
@@ -35,13 +39,12 @@ export interface MixIndexOptions extends MixTaskOptions {
   previousIndex?: MixIndex;
 }
 
-type SettingArrays = { colors: Int32Array; cells: Int32Array };
-
 /** The share of a cold build's time that mixing takes. Building the grid takes the rest. */
 const MIXING_PROGRESS = 0.9;
 
-/** Returns the position in `MixIndex.pairs` of the paints at `indexA` < `indexB`. */
+/** Returns the position in `MixIndex.pairs` of the paints at two indexes, in either order. */
 export function getPairIndex(paintCount: number, indexA: number, indexB: number): number {
+  if (indexA > indexB) return getPairIndex(paintCount, indexB, indexA);
   return (indexA * (2 * paintCount - indexA - 1)) / 2 + indexB - indexA - 1;
 }
 
@@ -52,35 +55,22 @@ function getMixingKey(paint: MixablePaint): string {
   return JSON.stringify(fields);
 }
 
-function mixPair(pair: PaintPair, model: MixingModel, output: SettingArrays, offset: number): void {
-  const colors = computePairColors(pair, model);
-  const { cells } = output;
-  output.colors.set(colors, offset);
-  for (let index = 0; index < SETTING_COUNT; index++) {
-    cells[offset + index] = computeCell(colors[index]);
-  }
-}
-
 /** Copies the settings of the paints at `indexA` and `indexB` of `source`, in either order. */
 function copyPair(
   source: MixIndex,
   indexA: number,
   indexB: number,
-  output: SettingArrays,
+  output: GridEntries,
   offset: number,
 ): void {
   const isSwapped = indexA > indexB;
-  const pairIndex = getPairIndex(
-    source.paints.length,
-    Math.min(indexA, indexB),
-    Math.max(indexA, indexB),
-  );
+  const pairIndex = getPairIndex(source.paints.length, indexA, indexB);
   // Swapping the paints reverses the order of the ratios.
   const runLength = isSwapped ? WATER_COUNT : SETTING_COUNT;
   for (let runStart = 0; runStart < SETTING_COUNT; runStart += runLength) {
     const start = (pairIndex + 1) * SETTING_COUNT - runStart - runLength;
     output.colors.set(source.grid.colors.subarray(start, start + runLength), offset + runStart);
-    output.cells.set(source.cells.subarray(start, start + runLength), offset + runStart);
+    output.cells.set(source.grid.cells.subarray(start, start + runLength), offset + runStart);
   }
 }
 
@@ -102,8 +92,7 @@ export function* buildMixIndexInSteps(
 
   const pairCount = (paints.length * (paints.length - 1)) / 2;
   const pairs: PaintPair[] = [];
-  const colors = new Int32Array(pairCount * SETTING_COUNT);
-  const cells = new Int32Array(colors.length);
+  const entries = createGridEntries(pairCount * SETTING_COUNT);
   for (let indexA = 0; indexA < paints.length; indexA++) {
     for (let indexB = indexA + 1; indexB < paints.length; indexB++) {
       const pair = { paintA: paints[indexA], paintB: paints[indexB] };
@@ -111,21 +100,17 @@ export function* buildMixIndexInSteps(
       const sourceA = sourceIndexes[indexA];
       const sourceB = sourceIndexes[indexB];
       if (source && sourceA !== -1 && sourceB !== -1 && sourceA !== sourceB) {
-        copyPair(source, sourceA, sourceB, { colors, cells }, offset);
+        copyPair(source, sourceA, sourceB, entries, offset);
       } else {
-        mixPair(pair, model, { colors, cells }, offset);
+        setGridEntries(entries, computePairColors(pair, model), offset);
       }
       pairs.push(pair);
       yield (MIXING_PROGRESS * pairs.length) / pairCount;
     }
   }
 
-  const grid = yield* scaleProgress(
-    buildColorGrid(colors, cells, SETTING_COUNT),
-    MIXING_PROGRESS,
-    1,
-  );
-  return { paints: [...paints], model, pairs, grid, cells, singlePaintColors };
+  const grid = yield* scaleProgress(buildColorGrid(entries, SETTING_COUNT), MIXING_PROGRESS, 1);
+  return { paints: [...paints], model, pairs, grid, singlePaintColors };
 }
 
 export function buildMixIndex(

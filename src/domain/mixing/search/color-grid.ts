@@ -32,12 +32,17 @@ export interface GridNode {
   firstCell: number;
 }
 
+/** Packed colors, and the cell of each. */
+export interface GridEntries {
+  colors: Int32Array;
+  cells: Int32Array;
+}
+
 /**
  * A spatial index of colors in Lab. The a–b plane is divided into columns, each column into cells
  * by lightness layer, and a quadtree groups the columns. Each cell has a linked list of its colors.
  */
-export interface ColorGrid {
-  colors: Int32Array;
+export interface ColorGrid extends GridEntries {
   /** `colors` is a sequence of groups of this size. A search finds one color per group. */
   groupSize: number;
   firstColorByCell: Int32Array;
@@ -52,17 +57,28 @@ interface LayerRanges {
 
 const scratchLab: Lab = [0, 0, 0];
 
-export function computeCell(color: PackedRgb): number {
+function computeCell(color: PackedRgb): number {
   const lab = convertPackedRgbToLab(color, scratchLab);
   const aBin = ((lab[1] - MIN_A) / COLUMN_WIDTH) | 0;
   const bBin = ((lab[2] - MIN_B) / COLUMN_WIDTH) | 0;
   return (aBin * B_BIN_COUNT + bBin) * LAYER_COUNT + ((lab[0] / LAYER_HEIGHT) | 0);
 }
 
+export function createGridEntries(colorCount: number): GridEntries {
+  return { colors: new Int32Array(colorCount), cells: new Int32Array(colorCount) };
+}
+
+export function setGridEntries(entries: GridEntries, colors: Int32Array, offset: number): void {
+  const { cells } = entries;
+  entries.colors.set(colors, offset);
+  for (let index = 0, count = colors.length; index < count; index++) {
+    cells[offset + index] = computeCell(colors[index]);
+  }
+}
+
 function linkColors(
-  { firstColorByCell, nextColorByColor }: ColorGrid,
+  { cells, firstColorByCell, nextColorByColor }: ColorGrid,
   { minLayerByColumn, maxLayerByColumn }: LayerRanges,
-  cells: Int32Array,
   start: number,
   end: number,
 ): void {
@@ -127,14 +143,13 @@ function* buildSubtree(
   ]);
 }
 
-/** `cells` holds `computeCell` of each of `colors`. */
 export function* buildColorGrid(
-  colors: Int32Array,
-  cells: Int32Array,
+  { colors, cells }: GridEntries,
   groupSize: number,
 ): Task<ColorGrid> {
   const grid: ColorGrid = {
     colors,
+    cells,
     groupSize,
     firstColorByCell: new Int32Array(COLUMN_COUNT * LAYER_COUNT).fill(END_OF_LIST),
     nextColorByColor: new Int32Array(colors.length),
@@ -146,7 +161,7 @@ export function* buildColorGrid(
   };
   for (let start = 0; start < colors.length; start += COLORS_PER_STEP) {
     yield start / colors.length;
-    linkColors(grid, ranges, cells, start, Math.min(start + COLORS_PER_STEP, colors.length));
+    linkColors(grid, ranges, start, Math.min(start + COLORS_PER_STEP, colors.length));
   }
   grid.root = yield* buildSubtree(ranges, 0, 0, ROOT_BIN_SPAN);
   return grid;
