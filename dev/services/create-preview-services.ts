@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Services } from '@/services/services';
 
 import packageJson from '../../package.json';
+import { createPreviewBackupFiles } from './backup-files';
 import { createPreviewPhotoServices } from './photo-services';
 import { openPreviewDatabase } from './preview-database';
 
@@ -10,6 +11,7 @@ export async function createPreviewServices(): Promise<Services> {
   return {
     ...createPreviewPhotoServices(),
     database: await openPreviewDatabase(),
+    backupFiles: createPreviewBackupFiles(),
     appVersion: packageJson.version,
     createId: randomUUID,
     getCurrentTime: () => new Date(),

@@ -1,6 +1,7 @@
 import type { Services } from '@/services/services';
 
 import { createQueryBuilder } from './create-query-builder';
+import { deleteOrphanFiles } from './delete-orphan-files';
 import { importCatalog, type CatalogFile } from './import-catalog';
 import type { Library } from './library';
 import { migrateDatabase } from './migrations/migrate-database';
@@ -14,5 +15,6 @@ export async function openLibrary(services: Services, catalog: CatalogFile): Pro
   const library = { db: createQueryBuilder(services.database), services };
   await migrateDatabase(library.db);
   await importCatalog(library, catalog);
+  await deleteOrphanFiles(library);
   return library;
 }

@@ -4,9 +4,9 @@ import { RATIO_RANGE, WATER_RANGE } from './mixing/mix-settings';
 import { MIXING_MODEL_IDS } from './mixing/mixing-model';
 import { hexSchema } from './paint';
 import {
-  countCharacters,
   createNameKey,
   createNameSchema,
+  isWithinLength,
   normalizeName,
   normalizeText,
 } from './text';
@@ -32,7 +32,7 @@ export const recipeFormSchema = z.object({
     .string()
     .overwrite(normalizeText)
     .refine(
-      (notes) => countCharacters(notes) <= MAX_RECIPE_NOTES_LENGTH,
+      (notes) => isWithinLength(notes, MAX_RECIPE_NOTES_LENGTH),
       `Use ${MAX_RECIPE_NOTES_LENGTH} characters or fewer`,
     ),
   tags: z
@@ -40,7 +40,7 @@ export const recipeFormSchema = z.object({
     .overwrite(normalizeTags)
     .max(MAX_TAG_COUNT, `Use up to ${MAX_TAG_COUNT} tags`)
     .refine(
-      (tags) => tags.every((tag) => countCharacters(tag) <= MAX_TAG_LENGTH),
+      (tags) => tags.every((tag) => isWithinLength(tag, MAX_TAG_LENGTH)),
       `Keep each tag to ${MAX_TAG_LENGTH} characters or fewer`,
     ),
 });

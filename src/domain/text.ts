@@ -31,6 +31,11 @@ export function countCharacters(text: string): number {
   return countGraphemes(text);
 }
 
+export function isWithinLength(text: string, maxLength: number): boolean {
+  // A character is at least one code unit, so short text needs no segmentation.
+  return text.length <= maxLength || countCharacters(text) <= maxLength;
+}
+
 export function truncateText(text: string, maxLength: number): string {
   return collectGraphemes(text).slice(0, maxLength).join('').trimEnd();
 }
@@ -40,7 +45,7 @@ export function createNameSchema(maxLength: number): z.ZodString {
     .string()
     .overwrite(normalizeName)
     .refine((name) => createNameKey(name) !== '', 'Enter a name')
-    .refine((name) => countCharacters(name) <= maxLength, `Use ${maxLength} characters or fewer`);
+    .refine((name) => isWithinLength(name, maxLength), `Use ${maxLength} characters or fewer`);
 }
 
 /** Returns "`name` (`label`)", shortened to `maxLength` and numbered if its key is in `usedKeys`. */
@@ -55,4 +60,17 @@ export function createUniqueName(
     const candidate = truncateText(name, maxLength - suffix.length) + suffix;
     if (!usedKeys.has(createNameKey(candidate))) return candidate;
   }
+}
+
+/** Returns true if `createUniqueName` can return `candidate` for the other three parameters. */
+export function isUniqueNameOf(
+  candidate: string,
+  name: string,
+  label: string,
+  maxLength: number,
+): boolean {
+  const suffix = new RegExp(` \\(${label}( \\d+)?\\)$`).exec(candidate)?.[0];
+  return (
+    suffix !== undefined && candidate === truncateText(name, maxLength - suffix.length) + suffix
+  );
 }

@@ -5,13 +5,19 @@ import initSqlJs from 'sql.js';
 import type { Database } from '@/services/database';
 
 import { isWriteStatement, openSqlJsDatabase } from '../../dev/services/sql-js-database';
+import { createFakeBackupFiles } from './backup-files';
 import { createFakePhotoServices } from './photo-services';
 import { createWriteFaults } from './write-faults';
 
 export type FakeServices = Awaited<ReturnType<typeof createFakeServices>>;
 
-/** Returns services on in-memory SQLite, opened from `databaseBytes` if given. */
-export async function createFakeServices({ databaseBytes }: { databaseBytes?: Uint8Array } = {}) {
+interface StoredData {
+  databaseBytes?: Uint8Array;
+  photoFiles?: ReadonlyMap<string, Uint8Array>;
+}
+
+/** Returns services on in-memory SQLite. Pass another instance's data to imitate a restart. */
+export async function createFakeServices({ databaseBytes, photoFiles }: StoredData = {}) {
   const wasmBinary = Uint8Array.from(readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm')));
   const sqlJs = await initSqlJs({ wasmBinary: wasmBinary.buffer });
   const sqlJsDatabase = openSqlJsDatabase(sqlJs, databaseBytes);
@@ -24,9 +30,20 @@ export async function createFakeServices({ databaseBytes }: { databaseBytes?: Ui
     },
   };
 
+  const photoServices = createFakePhotoServices();
+  const { photoStore } = photoServices;
+  const { writeFile } = photoStore;
+  photoStore.files = new Map(photoFiles);
+  // The fault comes after the bytes land, so a failed write leaves a file to clean up.
+  photoStore.writeFile = async (path, bytes) => {
+    await writeFile(path, bytes);
+    recordWrite();
+  };
+
   return {
-    ...createFakePhotoServices(),
+    ...photoServices,
     database,
+    backupFiles: createFakeBackupFiles(recordWrite),
     appVersion: '1.2.3',
     createId: (): string => randomUUID(),
     getCurrentTime: () => new Date(),
