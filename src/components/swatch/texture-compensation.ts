@@ -4,9 +4,12 @@ import { PAPER_HEX } from '@/domain/mixing/mix-settings';
 /** Mean alpha, inside the wash, of the paper-colored grain texture. */
 export const GRAIN_MEAN_ALPHA = 0.11;
 /** Mean alpha, inside the wash, of the black grain in the outline texture. */
-export const SHADE_MEAN_ALPHA = 0.014;
+export const SHADE_MEAN_ALPHA = 0.008;
 
-const MIN_GRAIN_OPACITY = 0.2;
+/** The sheen only lightens, so a mix, whose mean color is the answer, gets little of it. */
+export const EVEN_WASH_SHEEN_OPACITY = 0.12;
+
+const MIN_GRAIN_OPACITY = 0.16;
 const PAPER_RGB = convertHexToRgb(PAPER_HEX);
 
 /** Paper grain can only lighten, so a color with a channel near 0 leaves room for little of it. */

@@ -1,7 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { computeGrainOpacity, computeUnderlayHex } from './texture-compensation';
+import {
+  computeGrainOpacity,
+  computeUnderlayHex,
+  EVEN_WASH_SHEEN_OPACITY,
+} from './texture-compensation';
 import { hasSheen, type Wash } from './wash';
 import { SHEEN_TEXTURE, WASH_TEXTURES } from './wash-textures';
 
@@ -62,7 +66,11 @@ export function WashLayers({
         />
       )}
       {renderTexture(textures.grain, grainOpacity)}
-      {hasSheen(effects) && renderTexture(SHEEN_TEXTURE, hexes.length === 1 ? 0.15 : 1)}
+      {hasSheen(effects) &&
+        renderTexture(
+          SHEEN_TEXTURE,
+          hexes.length === 1 ? grainOpacity * EVEN_WASH_SHEEN_OPACITY : 1,
+        )}
       {renderTexture(textures.outline, 1)}
     </>
   );

@@ -1,0 +1,112 @@
+import { readFileSync } from 'node:fs';
+import { AlphaType, ColorType, processUniforms, Skia } from '@shopify/react-native-skia';
+import fc from 'fast-check';
+import { computeDeltaE2000 } from '@/domain/color/delta-e-2000';
+import { convertHexToLab, convertLinearRgbToLab } from '@/domain/color/lab';
+import { convertByteToLinear } from '@/domain/color/srgb';
+import { hexArbitrary } from '../../../test/fixtures/arbitraries';
+import {
+  computeGrainOpacity,
+  computeUnderlayHex,
+  EVEN_WASH_SHEEN_OPACITY,
+} from './texture-compensation';
+import { compileWashShader, createWashUniforms } from './wash-shader';
+
+const EDGE_WIDTH = 14;
+const EXTREME_HEXES = [
+  ['#000000'],
+  ['#101018'],
+  ['#FFFF00'],
+  ['#0000FF'],
+  ['#F8F6F0'],
+  ['#808080'],
+];
+
+function drawAndMeasureDeltaE(hex, { width, height }, draw) {
+  const surface = Skia.Surface.Make(width, height);
+  draw(surface.getCanvas());
+  const pixels = surface.getCanvas().readPixels(EDGE_WIDTH, EDGE_WIDTH, {
+    width: width - 2 * EDGE_WIDTH,
+    height: height - 2 * EDGE_WIDTH,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
+  surface.dispose();
+  const meanRgb = [0, 0, 0];
+  for (let offset = 0; offset < pixels.length; offset += 4) {
+    for (let channel = 0; channel < 3; channel++) {
+      meanRgb[channel] += convertByteToLinear(pixels[offset + channel]) / (pixels.length / 4);
+    }
+  }
+  return computeDeltaE2000(convertLinearRgbToLab(meanRgb), convertHexToLab(hex));
+}
+
+function expectMeanColorKept(measureDeltaE) {
+  fc.assert(
+    fc.property(hexArbitrary, (hex) => {
+      expect(measureDeltaE(hex)).toBeLessThan(1);
+    }),
+    { numRuns: 14, examples: EXTREME_HEXES },
+  );
+}
+
+test.each([[[]], [['granulating', 'pearlescent']]])(
+  'the large wash with effects %j has a mean within ΔE2000 1 of its hex',
+  (effects) => {
+    const size = { width: 150, height: 100 };
+    const shader = compileWashShader();
+    expectMeanColorKept((hex) =>
+      drawAndMeasureDeltaE(hex, size, (canvas) => {
+        const paint = Skia.Paint();
+        paint.setShader(
+          shader.makeShader(
+            processUniforms(shader, createWashUniforms({ hexes: [hex], effects }, size)),
+          ),
+        );
+        canvas.drawPaint(paint);
+      }),
+    );
+  },
+);
+
+test.each(
+  ['square-fine', 'square-coarse', 'half-fine', 'half-coarse', 'wide-fine', 'wide-coarse'].flatMap(
+    (name) => [
+      [name, false],
+      [name, true],
+    ],
+  ),
+)(
+  'the small %s wash (sheen: %s) has a mean within ΔE2000 1 of its hex',
+  (textureName, hasSheen) => {
+    const [grain, sheen, outline] = [`${textureName}-grain`, 'sheen', `${textureName}-outline`].map(
+      (name) =>
+        Skia.Image.MakeImageFromEncoded(
+          Skia.Data.fromBytes(readFileSync(`assets/textures/${name}.png`)),
+        ),
+    );
+    const size = { width: outline.width(), height: outline.height() };
+    expectMeanColorKept((hex) =>
+      drawAndMeasureDeltaE(hex, size, (canvas) => {
+        const grainOpacity = computeGrainOpacity(hex);
+        const sheenOpacity = hasSheen ? grainOpacity * EVEN_WASH_SHEEN_OPACITY : 0;
+        canvas.drawColor(Skia.Color(computeUnderlayHex(hex, grainOpacity)));
+        for (const [image, opacity] of [
+          [grain, grainOpacity],
+          [sheen, sheenOpacity],
+          [outline, 1],
+        ]) {
+          const paint = Skia.Paint();
+          paint.setAlphaf(opacity);
+          const sourceRect = Skia.XYWHRect(0, 0, image.width(), image.height());
+          canvas.drawImageRect(
+            image,
+            sourceRect,
+            Skia.XYWHRect(0, 0, size.width, size.height),
+            paint,
+          );
+        }
+      }),
+    );
+  },
+);
