@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/shared/not-found-screen';
+export { MixScreen as default } from '@/screens/mix/mix-screen';

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { EmptyState } from '@/components/empty-state';
+import { Screen } from '@/components/screen';
+import type { Palette } from '@/domain/palette';
+import { useActiveMixIndex } from '@/hooks/use-mix-index';
+import { useActivePalette } from '@/hooks/use-palettes';
+import { ROUTES } from '../routes';
+import { Disclaimer } from '../shared/disclaimer';
+import { QueryFallback } from '../shared/query-fallback';
+import { PaletteSwitcher } from './palette-switcher';
+import { SuggestionList } from './suggestion-list';
+import { TargetPicker, TargetProvider } from './target-context';
+import { TaskFallback } from './task-fallback';
+
+const MIN_PAINT_COUNT = 2;
+
+function TooFewPaints({ palette }: { palette: Palette | null }): ReactElement {
+  const paintCountText = palette?.paints.length === 1 ? 'only one' : 'none yet';
+  return (
+    <EmptyState
+      illustration="mix"
+      title="Mixing takes at least 2 paints"
+      message={
+        palette
+          ? `“${palette.name}” has ${paintCountText}. Add the paints you own to see what they make.`
+          : 'Make a palette of the paints you own to see what they make.'
+      }
+      action={{ title: 'Go to Palette', onPress: () => router.navigate(ROUTES.palettes) }}
+    />
+  );
+}
+
+function MixContent({ palette }: { palette: Palette }): ReactElement {
+  const { index, ...status } = useActiveMixIndex();
+  return (
+    <>
+      <TargetPicker />
+      {index ? (
+        <SuggestionList key={palette.id} index={index} palette={palette} />
+      ) : (
+        <TaskFallback
+          label={`Trying every pair of your ${palette.paints.length} paints…`}
+          {...status}
+        />
+      )}
+      <Disclaimer />
+    </>
+  );
+}
+
+export function MixScreen(): ReactElement {
+  const paletteQuery = useActivePalette();
+  const palette = paletteQuery.data;
+
+  function renderContent(): ReactElement {
+    if (palette === undefined) {
+      return <QueryFallback queries={[paletteQuery]} subject="your palette" />;
+    }
+    if (!palette || palette.paints.length < MIN_PAINT_COUNT) {
+      return <TooFewPaints palette={palette} />;
+    }
+    return <MixContent palette={palette} />;
+  }
+
+  return (
+    <TargetProvider>
+      <Screen title="Mix" actions={palette && <PaletteSwitcher activePalette={palette} />}>
+        {renderContent()}
+      </Screen>
+    </TargetProvider>
+  );
+}

@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { GrowOnlyView } from '@/components/grow-only-view';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { assessTarget, type TargetAssessment } from '@/domain/advice/assess-target';
+import { findSuggestions } from '@/domain/mixing/find-suggestions';
+import type { MixIndex } from '@/domain/mixing/mix-index';
+import type { Suggestion } from '@/domain/mixing/suggestion';
+import type { Palette } from '@/domain/palette';
+import { getEditorHref } from '../routes';
+import { SuggestionCard } from '../shared/suggestion-card';
+import { ImprovementList } from './improvement-list';
+import { useTarget } from './target-context';
+
+const HEADINGS: Record<TargetAssessment['kind'], string> = {
+  mixable: 'Best mixes from your paints',
+  'single-paint': 'One paint will do',
+  difficult: 'A difficult colour',
+};
+
+interface ListHeadingProps extends TargetAssessment {
+  setIsImproving: (isImproving: boolean) => void;
+}
+
+/** Every kind of assessment fills the same space, so the list stays still during a drag. */
+const ListHeading = memo(function ListHeading({
+  kind,
+  message,
+  setIsImproving,
+}: ListHeadingProps): ReactElement {
+  return (
+    <GrowOnlyView>
+      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text role="heading" variant="heading" className="shrink">
+          {HEADINGS[kind]}
+        </Text>
+        {kind === 'difficult' && (
+          <Button size="small" title="Improve match" onPress={() => setIsImproving(true)} />
+        )}
+      </View>
+      <Text variant="note" tone={kind === 'mixable' ? 'muted' : 'ink'} className="min-h-[38px]">
+        {message}
+      </Text>
+    </GrowOnlyView>
+  );
+});
+
+interface SuggestionListProps {
+  /** Must hold at least two paints. */
+  index: MixIndex;
+  palette: Palette;
+}
+
+export function SuggestionList({ index, palette }: SuggestionListProps): ReactElement {
+  const { targetHex, sampleId } = useTarget();
+  const [isImproving, setIsImproving] = useState(false);
+  const paintsById = useMemo(
+    () => new Map(index.paints.map((paint) => [paint.id, paint])),
+    [index],
+  );
+  const suggestions = findSuggestions(index, targetHex);
+  const assessment = assessTarget(index, targetHex, suggestions[0]);
+
+  function openEditor({ paintAId, paintBId, ratioA, water }: Suggestion): void {
+    router.navigate(getEditorHref({ paintAId, paintBId, ratioA, water, targetHex, sampleId }));
+  }
+
+  return (
+    <View className="-mt-2 gap-2">
+      <ListHeading {...assessment} setIsImproving={setIsImproving} />
+      {suggestions.map((suggestion, rank) => {
+        const paintA = paintsById.get(suggestion.paintAId);
+        const paintB = paintsById.get(suggestion.paintBId);
+        // Keyed by rank, so that a new target updates each card in place.
+        return (
+          <GrowOnlyView key={rank}>
+            {paintA && paintB && (
+              <SuggestionCard
+                suggestion={suggestion}
+                paintA={paintA}
+                paintB={paintB}
+                targetHex={targetHex}
+                isDifficult={assessment.kind === 'difficult'}
+                onPress={() => openEditor(suggestion)}
+              />
+            )}
+          </GrowOnlyView>
+        );
+      })}
+      <Sheet visible={isImproving} title="Improve match" onClose={() => setIsImproving(false)}>
+        <ImprovementList
+          palette={palette}
+          targetHex={targetHex}
+          currentMatchPct={suggestions[0].matchPct}
+          onDone={() => setIsImproving(false)}
+        />
+      </Sheet>
+    </View>
+  );
+}

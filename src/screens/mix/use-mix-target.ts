@@ -1,0 +1,49 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { CommonActions, useRoute } from 'expo-router/react-navigation';
+import { useEffect, useMemo, useState } from 'react';
+import { useSampleSource } from '@/hooks/use-photos';
+import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
+import { parseHandoverParams } from './route-params';
+
+const DEFAULT_TARGET_HEX = '#8FA863';
+/** The target is stored once it has stayed unchanged for this long. */
+const STORE_DELAY_MS = 400;
+
+export interface MixTarget {
+  targetHex: string;
+  /** Set only while the target is the color of the sample that was handed over. */
+  sampleId: string | undefined;
+  setTargetHex: (hex: string) => void;
+}
+
+/** Owns the Mix screen's target: restores it, accepts one from the route, and stores changes. */
+export function useMixTarget(): MixTarget {
+  const storedHex = useSetting('lastTargetHex') ?? DEFAULT_TARGET_HEX;
+  const [targetHex, setTargetHex] = useState(storedHex);
+
+  const { target, sampleId } = useLocalSearchParams();
+  const handover = useMemo(() => parseHandoverParams({ target, sampleId }), [target, sampleId]);
+  const [acceptedHandover, setAcceptedHandover] = useState<typeof handover>(null);
+  if (handover && handover !== acceptedHandover) {
+    setAcceptedHandover(handover);
+    setTargetHex(handover.target);
+  }
+
+  // Clearing the parameters lets the same sample be handed over again. The reset also drops any
+  // earlier copy of this screen, and its editor, from the tab's stack.
+  const navigation = useNavigation();
+  const { key, name } = useRoute();
+  useEffect(() => {
+    if (handover) navigation.dispatch(CommonActions.reset({ routes: [{ key, name }] }));
+  }, [handover, key, name, navigation]);
+
+  const { mutate: updateSettings } = useUpdateSettings();
+  useEffect(() => {
+    if (targetHex === storedHex) return;
+    const timeout = setTimeout(() => updateSettings({ lastTargetHex: targetHex }), STORE_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [storedHex, targetHex, updateSettings]);
+
+  const sample = useSampleSource(acceptedHandover?.sampleId).data?.sample;
+  return { targetHex, sampleId: sample?.hex === targetHex ? sample.id : undefined, setTargetHex };
+}
