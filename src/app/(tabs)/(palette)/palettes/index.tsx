@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/shared/not-found-screen';
+export { PaletteListScreen as default } from '@/screens/palette/list/palette-list-screen';

@@ -1,0 +1,1 @@
+export { PaletteDetailScreen as default } from '@/screens/palette/detail/palette-detail-screen';

@@ -1,0 +1,94 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Screen } from '@/components/screen';
+import { SegmentedControl } from '@/components/segmented-control';
+import type { Palette } from '@/domain/palette';
+import { countCharacters } from '@/domain/text';
+import { usePalette } from '@/hooks/use-palettes';
+import { navigateBack } from '../../routes';
+import { NotFoundScreen } from '../../shared/not-found-screen';
+import { QueryFallback } from '../../shared/query-fallback';
+import { MixingChart } from '../chart/mixing-chart';
+import { describePaints } from '../describe-paints';
+import { PaletteOptionsSheet } from '../options/palette-options-sheet';
+import { ColorRange } from '../range/color-range';
+import { ActiveToggle } from './active-toggle';
+import { AddPaintButtons } from './add-paint-buttons';
+import { PalettePaints } from './palette-paints';
+
+const SECTIONS = [
+  { value: 'paints', title: 'Paints' },
+  { value: 'chart', title: 'Mixing chart' },
+  { value: 'range', title: 'Colour range' },
+] as const;
+
+/** The header's width outside its title: margins, back button and toggle. */
+const HEADER_CONTROLS_WIDTH = 180;
+/** The mean advance of a character in the large title, in points. */
+const LARGE_TITLE_CHARACTER_WIDTH = 16;
+
+interface PaletteDetailProps {
+  palette: Palette;
+  onShowOptions: () => void;
+}
+
+function PaletteDetail({ palette, onShowOptions }: PaletteDetailProps): ReactElement {
+  const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('paints');
+  const { width, fontScale } = useWindowDimensions();
+  const largeTitleWidth = countCharacters(palette.name) * LARGE_TITLE_CHARACTER_WIDTH * fontScale;
+
+  return (
+    <Screen
+      title={palette.name}
+      titleSize={largeTitleWidth <= width - HEADER_CONTROLS_WIDTH ? 'large' : 'small'}
+      subtitle={describePaints(palette.paints)}
+      onBack={navigateBack}
+      actions={<ActiveToggle palette={palette} />}
+      scrolls={false}
+      footer={section === 'paints' && <AddPaintButtons palette={palette} />}
+    >
+      <View className="px-5 pb-3">
+        <SegmentedControl label="View" options={SECTIONS} value={section} onChange={setSection} />
+      </View>
+      {section === 'paints' && <PalettePaints palette={palette} onShowOptions={onShowOptions} />}
+      {section === 'chart' && <MixingChart palette={palette} />}
+      {section === 'range' && <ColorRange palette={palette} />}
+    </Screen>
+  );
+}
+
+export function PaletteDetailScreen(): ReactElement {
+  const { paletteId } = useLocalSearchParams<{ paletteId: string }>();
+  const paletteQuery = usePalette(paletteId);
+  const [selectedPalette, setSelectedPalette] = useState<Palette | null>(null);
+  const [deletedPalette, setDeletedPalette] = useState<Palette | null>(null);
+  // A palette deleted from here stays drawn while the screen slides away.
+  const palette = deletedPalette ?? selectedPalette ?? paletteQuery.data;
+
+  if (palette === null) return <NotFoundScreen subject="palette" />;
+  if (palette === undefined) {
+    return (
+      <Screen title="Palette" onBack={navigateBack}>
+        <QueryFallback queries={[paletteQuery]} subject="this palette" />
+      </Screen>
+    );
+  }
+  return (
+    <>
+      <PaletteDetail
+        key={palette.id}
+        palette={palette}
+        onShowOptions={() => setSelectedPalette(palette)}
+      />
+      <PaletteOptionsSheet
+        palette={selectedPalette}
+        onClose={() => setSelectedPalette(null)}
+        onDeleted={() => {
+          setDeletedPalette(palette);
+          navigateBack();
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useCallback, useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { Text } from '@/components/text';
+import type { Paint } from '@/domain/paint';
+import type { Palette } from '@/domain/palette';
+import { useAddPalettePaints } from '@/hooks/use-palettes';
+import { StarterSetList } from '../starter-set-list';
+import { PaintGrid } from './paint-grid';
+import { PaintSheet } from './paint-sheet';
+import { usePaintEdits } from './use-paint-edits';
+
+interface PalettePaintsProps {
+  palette: Palette;
+  onShowOptions: () => void;
+}
+
+/** The Paints section of Palette detail. */
+export function PalettePaints({ palette, onShowOptions }: PalettePaintsProps): ReactElement {
+  const edits = usePaintEdits(palette);
+  const addition = useAddPalettePaints();
+  const [selectedPaintId, setSelectedPaintId] = useState<string | null>(null);
+  const selectPaint = useCallback((paint: Paint) => setSelectedPaintId(paint.id), []);
+
+  const optionsButton = (
+    <Button
+      variant="secondary"
+      size="small"
+      icon={Ellipsis}
+      title="Palette options"
+      onPress={onShowOptions}
+      className="self-center"
+    />
+  );
+
+  if (palette.paints.length === 0) {
+    return (
+      <ScrollView contentContainerClassName="gap-4 px-5 pb-4">
+        <EmptyState
+          illustration="palette"
+          title="An empty palette"
+          message="Add the paints you own from the Catalogue, or make a custom one."
+        />
+        <StarterSetList
+          onSelect={({ paintIds }) => addition.mutateAsync({ paletteId: palette.id, paintIds })}
+        />
+        {optionsButton}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <>
+      <PaintGrid
+        paints={palette.paints}
+        onSelect={selectPaint}
+        onReorder={edits.reorderPaints}
+        onMove={edits.movePaint}
+        onRemove={edits.removePaint}
+      >
+        <View className="gap-3 pt-4">
+          <Text variant="caption" tone="muted" className="text-center">
+            Hold and drag to reorder. Swipe left to remove.
+          </Text>
+          {optionsButton}
+        </View>
+      </PaintGrid>
+      <PaintSheet
+        palette={palette}
+        paintId={selectedPaintId}
+        edits={edits}
+        onClose={() => setSelectedPaintId(null)}
+      />
+    </>
+  );
+}

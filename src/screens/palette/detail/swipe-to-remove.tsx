@@ -1,0 +1,73 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { playHapticTick } from '@/components/haptics';
+import { Icon } from '@/components/icon';
+
+/** A touch that first moves this far left is a swipe; one that first moves vertically scrolls. */
+const SWIPE_SLOP = 12;
+/** Short enough for a finger that starts in the middle of the first column. */
+const REMOVAL_DISTANCE = 48;
+const EXIT_DISTANCE = 400;
+
+interface SwipeToRemoveProps {
+  /** Receives the content's horizontal offset: 0 at rest, negative during a swipe. */
+  offsetX: SharedValue<number>;
+  /** Resolves to false if the removal failed, which slides the content back. */
+  onRemove: () => Promise<boolean>;
+  children: ReactNode;
+}
+
+/** Only a leftward swipe removes, because a rightward one is the system's back gesture. */
+export function SwipeToRemove({ offsetX, onRemove, children }: SwipeToRemoveProps): ReactElement {
+  const finishSwipe = useCallback(async () => {
+    if (!(await onRemove())) offsetX.set(withTiming(0));
+  }, [offsetX, onRemove]);
+
+  const swipeGesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetX(-SWIPE_SLOP)
+        .failOffsetX(SWIPE_SLOP)
+        .failOffsetY([-SWIPE_SLOP, SWIPE_SLOP])
+        .onUpdate((event) => offsetX.set(Math.min(0, event.translationX)))
+        .onEnd((event, isCompleted) => {
+          const shouldRemove = isCompleted && event.translationX <= -REMOVAL_DISTANCE;
+          offsetX.set(withTiming(shouldRemove ? -EXIT_DISTANCE : 0));
+          if (shouldRemove) scheduleOnRN(finishSwipe);
+        }),
+    [finishSwipe, offsetX],
+  );
+
+  useAnimatedReaction(
+    () => offsetX.get() <= -REMOVAL_DISTANCE,
+    (isPastThreshold, wasPastThreshold) => {
+      if (isPastThreshold && !wasPastThreshold) scheduleOnRN(playHapticTick);
+    },
+  );
+  const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  const underlayStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(1, -offsetX.get() / REMOVAL_DISTANCE),
+  }));
+
+  return (
+    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+      <View collapsable={false} className="overflow-hidden rounded-card">
+        <Animated.View style={[StyleSheet.absoluteFill, underlayStyle]}>
+          <View className="flex-1 items-end justify-center rounded-card bg-danger pr-3.5">
+            <Icon icon={Trash} tone="card" />
+          </View>
+        </Animated.View>
+        <Animated.View style={contentStyle}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
