@@ -1,30 +1,15 @@
 import type { Paint } from '../paint';
+import { listPaintEffects } from '../paint-effects';
 import { getHueFamily } from './hue-family';
 import { getBasePigmentCode } from './pigment-names';
 
-export const FILTER_KEYS = [
-  'collection',
-  'hueFamily',
-  'pigment',
-  'transparency',
-  'staining',
-  'specialistType',
-] as const;
-export type FilterKey = (typeof FILTER_KEYS)[number];
+export type FilterKey =
+  'collection' | 'hueFamily' | 'pigment' | 'transparency' | 'staining' | 'specialistType';
 
 /** One selected option of one filter, such as the hue family "blue". */
 export interface PaintFilter {
   key: FilterKey;
   value: string;
-}
-
-export const SPECIALIST_TYPES = ['granulating', 'iridescent', 'pearlescent'] as const;
-export type SpecialistType = (typeof SPECIALIST_TYPES)[number];
-
-export function listSpecialistTypes({ granulating, specialType }: Paint): SpecialistType[] {
-  return SPECIALIST_TYPES.filter((type) =>
-    type === 'granulating' ? granulating : type === specialType,
-  );
 }
 
 const PAINT_VALUE_GETTERS: Record<FilterKey, (paint: Paint) => (string | null)[]> = {
@@ -33,7 +18,7 @@ const PAINT_VALUE_GETTERS: Record<FilterKey, (paint: Paint) => (string | null)[]
   pigment: (paint) => paint.pigments.map(getBasePigmentCode),
   transparency: (paint) => [paint.transparency],
   staining: (paint) => [paint.staining],
-  specialistType: listSpecialistTypes,
+  specialistType: (paint) => listPaintEffects([paint]),
 };
 
 /** Keeps the paints that match at least one selected value of every key in `filters`. */

@@ -117,3 +117,10 @@ export function getBasePigmentCode(code: string): string {
 export function getPigmentName(code: string): string | null {
   return PIGMENT_NAMES[getBasePigmentCode(code)] ?? null;
 }
+
+/** Orders Colour Index codes by letters and then by number, so that PB9 precedes PB15. */
+export function comparePigmentCodes(left: string, right: string): number {
+  const createSortKey = (code: string): string =>
+    code.replace(/\d+/, (digits) => digits.padStart(4, '0'));
+  return createSortKey(left) < createSortKey(right) ? -1 : 1;
+}

@@ -2,7 +2,7 @@ import { computeDeltaE2000 } from '../color/delta-e-2000';
 import { convertHexToLab } from '../color/lab';
 import type { Paint } from '../paint';
 
-const MAX_SIMILAR_PAINT_COUNT = 6;
+const MAX_SIMILAR_PAINT_COUNT = 4;
 
 const hasShimmer = (paint: Paint): boolean => paint.specialType !== 'none';
 

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/shared/not-found-screen';
+export { CatalogScreen as default } from '@/screens/catalog/catalog-screen';

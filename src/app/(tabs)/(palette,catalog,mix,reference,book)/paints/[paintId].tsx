@@ -1,0 +1,1 @@
+export { PaintDetailScreen as default } from '@/screens/catalog/detail/paint-detail-screen';

@@ -1,0 +1,1 @@
+export { AddPaintsScreen as default } from '@/screens/catalog/picker/add-paints-screen';

@@ -1,0 +1,14 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/text';
+
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <View className="gap-2 pt-1">
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}

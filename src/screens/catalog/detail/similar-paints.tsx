@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { findSimilarPaints } from '@/domain/catalog/similar-paints';
+import type { Paint } from '@/domain/paint';
+import type { Palette } from '@/domain/palette';
+import { getPaintHref } from '../../routes';
+import { PaintRow } from '../browser/paint-row';
+import { getPaletteStatus } from '../paint-text';
+import { Section } from './section';
+
+interface SimilarPaintsProps {
+  paint: Paint;
+  paints: readonly Paint[];
+  activePalette: Palette | undefined;
+}
+
+export function SimilarPaints({ paint, paints, activePalette }: SimilarPaintsProps): ReactElement {
+  const similarPaints = useMemo(() => findSimilarPaints(paint, paints), [paint, paints]);
+  return (
+    <Section title="Similar paints">
+      <View className="-mx-5 -mb-2">
+        {similarPaints.map((similarPaint) => (
+          <PaintRow
+            key={similarPaint.id}
+            paint={similarPaint}
+            status={getPaletteStatus(similarPaint, activePalette)}
+            onPress={() => router.push(getPaintHref(similarPaint.id))}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}

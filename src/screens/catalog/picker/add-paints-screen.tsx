@@ -1,0 +1,129 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, type ReactElement } from 'react';
+import { Button } from '@/components/button';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { hasPaint } from '@/domain/catalog/palette-membership';
+import type { Paint } from '@/domain/paint';
+import { MAX_PALETTE_PAINT_COUNT, type Palette } from '@/domain/palette';
+import { getSaveErrorMessage } from '@/domain/rule-error';
+import { usePaints } from '@/hooks/use-paints';
+import { useAddPalettePaints, usePalette } from '@/hooks/use-palettes';
+import { getCustomPaintHref, navigateBack } from '../../routes';
+import { DiscardGuard } from '../../shared/discard-guard';
+import { NotFoundScreen } from '../../shared/not-found-screen';
+import { QueryFallback } from '../../shared/query-fallback';
+import { PaintBrowser } from '../browser/paint-browser';
+import { PaintRow } from '../browser/paint-row';
+import { usePaintQuery } from '../browser/use-paint-query';
+import { ALREADY_IN_PALETTE_MESSAGE, formatPaintCount } from '../paint-text';
+import { useSingleFlight } from '../use-single-flight';
+import { SelectionMarker } from './selection-marker';
+import { SelectionTray } from './selection-tray';
+import { usePaintSelection } from './use-paint-selection';
+
+const SCREEN_TITLE = 'Add paints';
+
+interface PaintPickerProps {
+  paints: readonly Paint[];
+  palette: Palette;
+}
+
+function PaintPicker({ paints, palette }: PaintPickerProps): ReactElement {
+  const query = usePaintQuery(paints);
+  const { selectedPaints, remainingCount, togglePaint } = usePaintSelection(palette);
+  const { mutateAsync, isPending, isSuccess, error } = useAddPalettePaints();
+  const paintIds = selectedPaints.map(({ id }) => id);
+  const hasSelection = paintIds.length > 0;
+  const totalCount = new Set([...palette.paints.map(({ id }) => id), ...paintIds]).size;
+  const isSaving = isPending || isSuccess;
+
+  // The footer shows a failure from the mutation's `error`.
+  const addPaints = useSingleFlight(() =>
+    mutateAsync({ paletteId: palette.id, paintIds }).catch(() => undefined),
+  );
+  useEffect(() => {
+    if (isSuccess) navigateBack();
+  }, [isSuccess]);
+
+  function openCustomPaintForm(): void {
+    router.navigate(getCustomPaintHref({ paletteId: palette.id }));
+  }
+
+  function renderPaint(paint: Paint): ReactElement {
+    const selectionIndex = paintIds.indexOf(paint.id);
+    const isInPalette = selectionIndex === -1 && hasPaint(palette, paint.id);
+    return (
+      <PaintRow
+        paint={paint}
+        role="checkbox"
+        aria-checked={selectionIndex !== -1}
+        status={isInPalette ? ALREADY_IN_PALETTE_MESSAGE : undefined}
+        trailing={!isInPalette && <SelectionMarker selectionIndex={selectionIndex} />}
+        onPress={() => togglePaint(paint)}
+      />
+    );
+  }
+
+  const footer = (
+    <>
+      {error && <Notice isError message={getSaveErrorMessage(error)} />}
+      {remainingCount <= 0 && !error && !isSaving && (
+        <Notice
+          message={`That’s all ${MAX_PALETTE_PAINT_COUNT} places filled. Take a paint out to make room for another.`}
+        />
+      )}
+      {hasSelection && <SelectionTray paints={selectedPaints} onDeselect={togglePaint} />}
+      <Button
+        title={hasSelection ? `Add ${formatPaintCount(paintIds.length)}` : 'Choose paints to add'}
+        disabled={!hasSelection}
+        busy={isSaving}
+        onPress={addPaints}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={SCREEN_TITLE}
+      subtitle={`${palette.name} · ${totalCount} of ${MAX_PALETTE_PAINT_COUNT}`}
+      onBack={navigateBack}
+      scrolls={false}
+      footer={footer}
+      actions={
+        <Button
+          title="Custom"
+          label="New custom paint"
+          icon={Plus}
+          variant="secondary"
+          size="small"
+          disabled={remainingCount <= 0}
+          onPress={openCustomPaintForm}
+        />
+      }
+    >
+      <PaintBrowser
+        query={query}
+        renderPaint={renderPaint}
+        onCreateCustomPaint={openCustomPaintForm}
+      />
+      <DiscardGuard hasUnsavedEdits={hasSelection && !isSuccess} />
+    </Screen>
+  );
+}
+
+export function AddPaintsScreen(): ReactElement {
+  const { paletteId } = useLocalSearchParams<{ paletteId?: string }>();
+  const paintsQuery = usePaints();
+  const paletteQuery = usePalette(paletteId);
+  if (paletteQuery.data === null) return <NotFoundScreen subject="palette" />;
+  if (!paintsQuery.data || !paletteQuery.data) {
+    return (
+      <Screen title={SCREEN_TITLE} onBack={navigateBack}>
+        <QueryFallback queries={[paintsQuery, paletteQuery]} subject="the catalogue" />
+      </Screen>
+    );
+  }
+  return <PaintPicker paints={paintsQuery.data} palette={paletteQuery.data} />;
+}
