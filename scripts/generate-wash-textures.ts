@@ -26,7 +26,7 @@ async function writeSwatchTextures(): Promise<void> {
         float grain = clamp(sampleGrain(position, float(${granulation})) * 1.1, -1.0, 1.0);
         float rim = computeRim(edgeDistance);`;
       const layers = {
-        grain: `return half4(${PAPER}, 1.0) * ${GRAIN_MEAN_ALPHA} * (1.0 - grain) * (1.0 - rim);`,
+        grain: `return half4(1.0) * ${GRAIN_MEAN_ALPHA} * (1.0 - grain) * (1.0 - rim);`,
         outline: `
           half4 shade = half4(0, 0, 0, ${SHADE_MEAN_ALPHA} * max(0.0, 1.0 + 1.5 * grain) + 0.07 * rim);
           return mix(half4(${PAPER}, 1.0), shade, computeCoverage(edgeDistance));`,

@@ -24,9 +24,8 @@ export async function restartApp(services: FakeServices, url?: string) {
   screen.unmount();
   const reopenedServices = await createFakeServices({
     databaseBytes: services.exportDatabaseBytes(),
+    photoFiles: services.photoStore.files,
   });
-  for (const [path, bytes] of services.photoStore.files)
-    reopenedServices.photoStore.files.set(path, bytes);
   return renderApp({ services: reopenedServices, url });
 }
 

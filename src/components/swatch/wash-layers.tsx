@@ -26,7 +26,7 @@ interface WashLayersProps extends Wash {
 }
 
 /**
- * Fills its parent with a wash made of cheap views: the color, a paper grain over it, and an
+ * Fills its parent with a wash made of cheap views: the color, a white grain over it, and an
  * outline that is opaque paper outside the brushed edge.
  */
 export function WashLayers({
