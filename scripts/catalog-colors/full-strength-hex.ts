@@ -1,26 +1,25 @@
+import { computeDeltaE2000 } from '@/domain/color/delta-e-2000';
 import { convertHexToLab, convertLabToHex, type Lab } from '@/domain/color/lab';
 import { spectralModel } from '@/domain/mixing/spectral-model';
 import type { Paint } from '@/domain/paint';
 import { computeWashError } from '../../benchmark/accuracy/errors';
 import { minimizeCost } from '../../benchmark/accuracy/minimize';
-import { estimateFullStrengthLightness } from './full-strength-lightness';
+import { estimateFullStrengthLab } from './full-strength-estimate';
 
-/** The cost, in CIEDE2000, of one squared unit of L* away from the estimated lightness. */
-const LIGHTNESS_WEIGHT = 0.05;
-
-/** Returns the hex of about full-strength lightness whose washes pass nearest to `wash`. */
+/**
+ * Returns the hex that best satisfies two aims, by least squares: to look like the paint at full
+ * strength, and to dilute to its published `wash`.
+ */
 export function deriveFullStrengthHex(paint: Paint, wash: Lab): string {
-  const expectedLightness = estimateFullStrengthLightness(paint, wash);
+  const estimate = estimateFullStrengthLab(paint, wash);
   const convertPointToHex = ([lightness, a, b]: number[]): string =>
     convertLabToHex([lightness, a, b]);
   const computeCost = (point: number[]): number => {
     const hex = convertPointToHex(point);
-    const lightnessError = convertHexToLab(hex)[0] - expectedLightness;
-    return (
-      computeWashError({ ...paint, hex }, wash, spectralModel) +
-      LIGHTNESS_WEIGHT * lightnessError ** 2
-    );
+    const washError = computeWashError({ ...paint, hex }, wash, spectralModel);
+    const lab = convertHexToLab(hex);
+    // Without the L* term, a wash outside the sRGB gamut would pull the hex toward its own lightness.
+    return washError ** 2 + computeDeltaE2000(lab, estimate) ** 2 + (lab[0] - estimate[0]) ** 2;
   };
-  const start = [expectedLightness, wash[1], wash[2]];
-  return convertPointToHex(minimizeCost(computeCost, start, { initialStep: 4, minStep: 0.25 }));
+  return convertPointToHex(minimizeCost(computeCost, estimate, { initialStep: 4, minStep: 0.25 }));
 }
