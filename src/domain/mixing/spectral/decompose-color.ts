@@ -2,7 +2,7 @@ import type { Rgb } from '../../color/srgb';
 import { BAND_WAVELENGTHS, convertSpectrumToWideRgb } from './bands';
 
 /** A reflectance spectrum, as a flat part plus a part that carries all of the hue. */
-export interface ColorDecomposition {
+interface ColorDecomposition {
   /** Reflectance common to all bands. Positive for every sRGB color but black. */
   whiteContent: number;
   /** Reflectance above `whiteContent`, per band. Exceeds 1 for the brightest screen colors. */
