@@ -1,0 +1,1 @@
+export { CustomPaintScreen as default } from '@/screens/palette/custom-paint/custom-paint-screen';
