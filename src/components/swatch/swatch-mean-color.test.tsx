@@ -5,11 +5,7 @@ import { computeDeltaE2000 } from '@/domain/color/delta-e-2000';
 import { convertHexToLab, convertLinearRgbToLab } from '@/domain/color/lab';
 import { convertByteToLinear } from '@/domain/color/srgb';
 import { hexArbitrary } from '../../../test/fixtures/arbitraries';
-import {
-  computeGrainOpacity,
-  computeUnderlayHex,
-  EVEN_WASH_SHEEN_OPACITY,
-} from './texture-compensation';
+import { computeWashLayerColors } from './texture-compensation';
 import { compileWashShader, createWashUniforms } from './wash-shader';
 
 const EDGE_WIDTH = 14;
@@ -88,9 +84,11 @@ test.each(
     const size = { width: outline.width(), height: outline.height() };
     expectMeanColorKept((hex) =>
       drawAndMeasureDeltaE(hex, size, (canvas) => {
-        const grainOpacity = computeGrainOpacity(hex);
-        const sheenOpacity = hasSheen ? grainOpacity * EVEN_WASH_SHEEN_OPACITY : 0;
-        canvas.drawColor(Skia.Color(computeUnderlayHex(hex, grainOpacity)));
+        const { underlayHexes, grainOpacity, sheenOpacity } = computeWashLayerColors({
+          hexes: [hex],
+          effects: hasSheen ? ['iridescent'] : [],
+        });
+        canvas.drawColor(Skia.Color(underlayHexes[0]));
         for (const [image, opacity] of [
           [grain, grainOpacity],
           [sheen, sheenOpacity],

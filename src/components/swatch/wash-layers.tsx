@@ -1,12 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import {
-  computeGrainOpacity,
-  computeUnderlayHex,
-  EVEN_WASH_SHEEN_OPACITY,
-} from './texture-compensation';
-import { hasSheen, type Wash } from './wash';
+import { computeWashLayerColors } from './texture-compensation';
+import type { Wash } from './wash';
 import { SHEEN_TEXTURE, WASH_TEXTURES } from './wash-textures';
 
 const GRADIENT_START = { x: 0.08, y: 0.4 };
@@ -36,10 +32,8 @@ export function WashLayers({
   variation = 0,
 }: WashLayersProps): ReactElement {
   const textures = WASH_TEXTURES[shape][effects.includes('granulating') ? 'coarse' : 'fine'];
-  const grainOpacity = computeGrainOpacity(hexes[0]);
-  const [firstHex, secondHex, ...otherHexes] = hexes.map((hex) =>
-    computeUnderlayHex(hex, grainOpacity),
-  );
+  const { underlayHexes, grainOpacity, sheenOpacity } = computeWashLayerColors({ hexes, effects });
+  const [firstHex, secondHex, ...otherHexes] = underlayHexes;
   const underlayStyle = shape === 'half' ? styles.halfUnderlay : styles.underlay;
   const mirrorStyle = {
     transform: [{ scaleX: variation & 2 ? -1 : 1 }, { scaleY: variation & 1 ? -1 : 1 }],
