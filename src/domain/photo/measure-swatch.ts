@@ -51,6 +51,10 @@ export function findPaperProblem(raster: Raster, paperPoint: PhotoPoint): PaperP
   return isAreaUneven(raster, paperPoint, computeWhiteGains(paper)) ? 'paperUneven' : null;
 }
 
+export function computePaperGains(raster: Raster, paperPoint: PhotoPoint): Rgb {
+  return computeWhiteGains(sampleLinearRgb(raster, paperPoint, SWATCH_AREA_SIZE));
+}
+
 export interface SwatchMeasurement {
   /** The swatch as the photo shows it. */
   photographedHex: string;
@@ -65,7 +69,7 @@ export function measureSwatch(
   paperPoint: PhotoPoint,
   swatchPoint: PhotoPoint,
 ): SwatchMeasurement {
-  const gains = computeWhiteGains(sampleLinearRgb(raster, paperPoint, SWATCH_AREA_SIZE));
+  const gains = computePaperGains(raster, paperPoint);
   const photographed = sampleLinearRgb(raster, swatchPoint, SWATCH_AREA_SIZE);
   const corrected = applyGains(photographed, gains);
 

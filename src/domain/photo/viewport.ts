@@ -101,17 +101,17 @@ export function clampViewPoint(point: ViewPoint, viewSize: Size): ViewPoint {
   return { x: clamp(point.x, 0, viewSize.width), y: clamp(point.y, 0, viewSize.height) };
 }
 
-/** Returns the viewport that draws the center of the pixel under `point` at `center`. */
-export function centerViewportOnPixel(
-  point: PhotoPoint,
-  center: ViewPoint,
-  scale: number,
-  photoSize: Size,
-): Viewport {
+/** Returns the viewport that draws the center of the pixel under `point` at (0, 0). */
+export function centerViewportOnPixel(point: PhotoPoint, scale: number, photoSize: Size): Viewport {
   'worklet';
   return {
     scale,
-    x: center.x - (getPixelIndex(point.x, photoSize.width) + 0.5) * scale,
-    y: center.y - (getPixelIndex(point.y, photoSize.height) + 0.5) * scale,
+    x: -(getPixelIndex(point.x, photoSize.width) + 0.5) * scale,
+    y: -(getPixelIndex(point.y, photoSize.height) + 0.5) * scale,
   };
+}
+
+export function isZoomedIn(viewport: Viewport, layout: PhotoLayout): boolean {
+  'worklet';
+  return viewport.scale > 1.01 * computeFitScale(layout);
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/shared/not-found-screen';
+export { ReferenceScreen as default } from '@/screens/reference/reference-screen';

@@ -1,0 +1,1 @@
+export { PhotoListScreen as default } from '@/screens/reference/photo-list-screen';

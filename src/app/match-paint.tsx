@@ -1,0 +1,1 @@
+export { MatchPaintScreen as default } from '@/screens/match-paint/match-paint-screen';

@@ -1,0 +1,45 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { Screen } from '@/components/screen';
+import type { Raster } from '@/domain/photo/raster';
+import { useTemporaryPhoto } from '@/hooks/use-photo-picking';
+
+import { navigateBack } from '../routes';
+import { PhotoFailureNotice } from '../shared/photo-failure-notice';
+import { MeasureStep, type SwatchTarget } from './measure-step';
+import { SwatchGuide } from './swatch-guide';
+
+/** The guide, then the measurement. The photo is held in memory and never stored. */
+export function SwatchFlow(target: SwatchTarget): ReactElement {
+  const picking = useTemporaryPhoto();
+  const [raster, setRaster] = useState<Raster | null>(null);
+
+  async function pickPhoto(): Promise<void> {
+    setRaster(await picking.pickPhoto());
+  }
+
+  if (raster)
+    return <MeasureStep {...target} raster={raster} onChangePhoto={() => setRaster(null)} />;
+  return (
+    <Screen
+      title={target.title}
+      subtitle={target.paint?.name}
+      onBack={navigateBack}
+      footer={
+        <>
+          <PhotoFailureNotice picking={picking} />
+          <Button
+            icon={ImagePlus}
+            title={picking.isConverting ? 'Preparing your photo…' : 'Pick photo'}
+            busy={picking.isConverting}
+            onPress={pickPhoto}
+          />
+        </>
+      }
+    >
+      <SwatchGuide paint={target.paint} />
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { findBestMix } from '@/domain/mixing/find-suggestions';
+import type { MixIndex } from '@/domain/mixing/mix-index';
+import type { Suggestion } from '@/domain/mixing/suggestion';
+import type { Paint } from '@/domain/paint';
+
+export interface BestMix extends Suggestion {
+  /** Paint A, then paint B. */
+  paints: Paint[];
+}
+
+/** Returns null while `index` is null or has fewer than two paints. */
+export function findBestMixWithPaints(index: MixIndex | null, targetHex: string): BestMix | null {
+  const mix = index && findBestMix(index, targetHex);
+  if (!index || !mix) return null;
+  const paints = [mix.paintAId, mix.paintBId].flatMap((paintId) =>
+    index.paints.filter(({ id }) => id === paintId),
+  );
+  return { ...mix, paints };
+}

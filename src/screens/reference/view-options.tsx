@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { Notice } from '@/components/notice';
+import { ProgressBar } from '@/components/progress-bar';
+import { SegmentedControl } from '@/components/segmented-control';
+import { SwitchRow } from '@/components/switch-row';
+import type { MixIndex } from '@/domain/mixing/mix-index';
+import type { ReferencePhoto } from '@/domain/photo';
+import type { Raster } from '@/domain/photo/raster';
+import { useActiveMixIndex } from '@/hooks/use-mix-index';
+import { useReachablePct } from '@/hooks/use-paint-table';
+import { useActivePalette } from '@/hooks/use-palettes';
+
+import { ROUTES } from '../routes';
+import type { ViewMode } from './use-view-mode';
+
+const VIEW_OPTIONS = [
+  { value: 'color', title: 'Colour' },
+  { value: 'values', title: 'Values' },
+  { value: 'paints', title: 'My paints' },
+] as const;
+
+const STEP_OPTIONS = [
+  { value: 0, title: 'Smooth' },
+  { value: 3, title: '3 steps' },
+  { value: 5, title: '5 steps' },
+] as const;
+
+interface ViewOptionsProps {
+  viewMode: ViewMode;
+  photo: ReferencePhoto;
+  raster: Raster;
+}
+
+function ReachSwitch({
+  viewMode,
+  photo,
+  raster,
+  index,
+}: ViewOptionsProps & { index: MixIndex }): ReactElement {
+  const reachablePct = useReachablePct(index, photo, raster);
+  return (
+    <SwitchRow
+      title="Hatch what I can’t mix"
+      description={
+        reachablePct === null
+          ? 'Measuring…'
+          : `Your paints reach about ${reachablePct}% of this photo.`
+      }
+      value={viewMode.marksUnreachable}
+      onChange={viewMode.setMarksUnreachable}
+    />
+  );
+}
+
+function PaintsOptions(props: ViewOptionsProps): ReactElement {
+  const { filter, tableStatus } = props.viewMode;
+  const { data: palette } = useActivePalette();
+  const { index, ...indexStatus } = useActiveMixIndex();
+  const { error, retry } = index ? tableStatus : indexStatus;
+
+  if (!palette || palette.paints.length < 2) {
+    return (
+      <Notice message="Add at least 2 paints to your active palette to see this photo in your own colours.">
+        <Button
+          size="small"
+          title="Go to Palette"
+          onPress={() => router.navigate(ROUTES.palettes)}
+        />
+      </Notice>
+    );
+  }
+  if (error) {
+    return (
+      <Notice isError message="Couldn’t redraw the photo in your paints.">
+        <Button size="small" title="Retry" onPress={retry} />
+      </Notice>
+    );
+  }
+  if (index && filter.kind === 'paints') return <ReachSwitch {...props} index={index} />;
+  return (
+    <View className="min-h-11 justify-center">
+      <ProgressBar label="Mixing your paints…" progress={tableStatus.progress} />
+    </View>
+  );
+}
+
+export function ViewOptions(props: ViewOptionsProps): ReactElement {
+  const { kind, setKind, stepCount, setStepCount } = props.viewMode;
+  return (
+    <View className="gap-2">
+      <SegmentedControl label="View" options={VIEW_OPTIONS} value={kind} onChange={setKind} />
+      {kind === 'values' && (
+        <SegmentedControl
+          label="Value steps"
+          options={STEP_OPTIONS}
+          value={stepCount}
+          onChange={setStepCount}
+        />
+      )}
+      {kind === 'paints' && <PaintsOptions {...props} />}
+    </View>
+  );
+}

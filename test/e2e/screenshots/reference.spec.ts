@@ -1,0 +1,126 @@
+import type { Page } from '@playwright/test';
+import { seedStudioPalette } from '../../fixtures/create-seeded-services';
+import { createRaster, encodePng } from '../../fixtures/image-files';
+import { seedPhoto } from '../../fixtures/seed-photo';
+import { capture } from '../support/capture';
+import { openApp, seedBrowser } from '../support/open-app';
+import { createPhotoTouch, loadScene, pickFile } from '../support/photo';
+import { expect, test } from '../support/test';
+
+const POINTS = [
+  { x: 0.2, y: 0.2 },
+  { x: 0.38, y: 0.8 },
+  { x: 0.65, y: 0.62 },
+];
+
+const click = (page: Page, name: string | RegExp, role: 'button' | 'radio' | 'switch' = 'button') =>
+  page.getByRole(role, { name }).first().click();
+
+async function openScene(page: Page, name: string, points = POINTS) {
+  await seedBrowser(page, async (library) => {
+    await seedStudioPalette(library);
+    await seedPhoto(library, loadScene(name), points);
+  });
+  await openApp(page, '/reference');
+  return createPhotoTouch(page);
+}
+
+test('first photo', async ({ page }) => {
+  await openApp(page, '/reference');
+  await capture(page, 'reference-empty');
+
+  await page.evaluate(() => localStorage.setItem('photoPermission', 'denied'));
+  await click(page, 'Pick photo');
+  await capture(page, 'reference-permission');
+  await click(page, 'Open Settings');
+
+  await pickFile(page, Uint8Array.of(1, 2, 3));
+  await page.getByText('Couldn’t open that photo').waitFor();
+  await capture(page, 'reference-unreadable');
+
+  await pickFile(
+    page,
+    encodePng(createRaster(300, 450, (_, row) => (row < 200 ? '#9DBBD0' : '#5E7A3A'))),
+  );
+  const touch = await createPhotoTouch(page);
+  await capture(page, 'reference-no-samples');
+
+  await touch.tap({ x: 0.5, y: 0.7 });
+  await click(page, 'My paints', 'radio');
+  await capture(page, 'reference-no-palette');
+});
+
+test('sampling', async ({ page }) => {
+  const touch = await openScene(page, 'canyon');
+  await page.getByText('% match').first().waitFor();
+  await capture(page, 'reference-samples', { allSizes: true });
+
+  await touch.hold([POINTS[2]], [{ x: 0.6, y: 0.55 }]);
+  await capture(page, 'reference-dragging');
+  await touch.release();
+
+  await click(page, 'Show zoom and move buttons');
+  await click(page, 'Zoom in');
+  await capture(page, 'reference-controls');
+});
+
+test('views', async ({ page }) => {
+  await openScene(page, 'tulips', []);
+  await click(page, 'Suggest colours');
+  await page.getByText('% match').first().waitFor();
+  await capture(page, 'reference-suggested');
+
+  await click(page, 'Values', 'radio');
+  await click(page, '5 steps', 'radio');
+  await capture(page, 'reference-values');
+
+  await click(page, 'My paints', 'radio');
+  await page.getByText('Your paints reach').waitFor();
+  await capture(page, 'reference-my-paints');
+});
+
+test('unreachable colors', async ({ page }) => {
+  await seedBrowser(page, async (library) => {
+    await seedStudioPalette(library);
+    await library.db.deleteFrom('palettePaints').where('position', '>', 4).execute();
+    await seedPhoto(library, loadScene('canyon'), POINTS);
+  });
+  await openApp(page, '/reference');
+  await click(page, 'My paints', 'radio');
+  await click(page, /Hatch/, 'switch');
+  await capture(page, 'reference-unreachable');
+});
+
+test('white point', async ({ page }) => {
+  const touch = await openScene(page, 'pier_sunset');
+  await click(page, 'Set white');
+  await capture(page, 'reference-choosing-white');
+
+  await touch.tap({ x: 0.5, y: 0.1 });
+  await expect(page.getByRole('button', { name: 'Undo white' })).toBeVisible();
+  await capture(page, 'reference-white-set');
+});
+
+test('photo list', async ({ page }) => {
+  await seedBrowser(page, async (library) => {
+    await seedPhoto(library, loadScene('canyon'), POINTS);
+    await seedPhoto(library, loadScene('tulips'), POINTS.slice(2));
+    await seedPhoto(library, loadScene('pier_sunset'));
+    const { fileUri } = await seedPhoto(library, loadScene('canyon'), POINTS.slice(1));
+    await library.services.photoStore.writeFile(fileUri, Uint8Array.of(1, 2, 3));
+  });
+  await openApp(page, '/reference');
+  await page.getByText('This photo can’t be opened').waitFor();
+  await capture(page, 'reference-corrupt');
+
+  await click(page, 'Photos');
+  await capture(page, 'photos-list', { allSizes: true });
+
+  await click(page, /^Delete photo of/);
+  await capture(page, 'photos-delete');
+});
+
+test('empty photo list', async ({ page }) => {
+  await openApp(page, '/photos');
+  await capture(page, 'photos-empty');
+});
