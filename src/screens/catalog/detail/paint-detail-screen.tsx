@@ -26,6 +26,7 @@ import { MatchPaintRow } from './match-paint-row';
 import { PaletteChooser } from './palette-chooser';
 import { Section } from './section';
 import { SimilarPaints } from './similar-paints';
+import { useCloseAfterDeletion } from './use-close-after-deletion';
 import { WashCard } from './wash-card';
 
 function PigmentSection({ pigments }: Pick<Paint, 'pigments'>): ReactElement {
@@ -106,6 +107,9 @@ export function PaintDetailScreen(): ReactElement {
   const { paintId, paletteId } = useLocalSearchParams<{ paintId: string; paletteId?: string }>();
   const paintsQuery = usePaints();
   const palettesQuery = usePalettes();
+  const paint = paintsQuery.data?.find(({ id }) => id === paintId);
+  useCloseAfterDeletion(paint !== undefined);
+
   if (!paintsQuery.data || !palettesQuery.data) {
     return (
       <Screen title="Paint" onBack={navigateBack}>
@@ -113,7 +117,6 @@ export function PaintDetailScreen(): ReactElement {
       </Screen>
     );
   }
-  const paint = paintsQuery.data.find(({ id }) => id === paintId);
   if (!paint) return <NotFoundScreen subject="paint" />;
   return (
     <PaintDetail
