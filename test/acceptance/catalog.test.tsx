@@ -81,7 +81,7 @@ describe('Catalogue', () => {
   it('combines all six filters and updates the count in the sheet', async () => {
     await renderApp({ url: '/catalog' });
     await press('Filters');
-    const optionNames = ['Blues', 'Transparent', 'High staining', 'Granulating'];
+    const optionNames = ['Blues', 'Transparent', 'Medium staining', 'Granulating'];
     for (const name of [...optionNames, 'Mixing Essentials', /^PB29,/]) {
       await press(name, 'checkbox');
     }
@@ -108,7 +108,7 @@ describe('Paint detail', () => {
   it('shows the note, pigment and properties', async () => {
     await renderApp({ url: '/paints/ds-cobalt-blue' });
     const { note } = catalog.paints.find(({ id }) => id === 'ds-cobalt-blue');
-    const values = ['Semi-transparent', 'Medium', 'Granulating', 'I · Excellent'];
+    const values = ['Semi-transparent', 'Low', 'Granulating', 'I · Excellent'];
     for (const text of [note, 'PB28', 'Cobalt aluminate', ...values]) {
       expect(await screen.findByText(text)).toBeOnTheScreen();
     }

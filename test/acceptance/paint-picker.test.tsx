@@ -18,7 +18,8 @@ async function selectPaint(name) {
   await press(new RegExp(`^${name},`), 'checkbox');
 }
 
-const waitForPickerToClose = () => waitFor(() => expect(screen.queryByText('Add paints')).toBeNull());
+const waitForPickerToClose = () =>
+  waitFor(() => expect(screen.queryByText('Add paints')).toBeNull());
 
 describe('picker mode', () => {
   it('adds paints in the order of selection, across searches', async () => {

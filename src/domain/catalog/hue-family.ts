@@ -16,17 +16,17 @@ export const HUE_FAMILIES = [
 ] as const;
 export type HueFamily = (typeof HUE_FAMILIES)[number];
 
-type ClassifiablePaint = Pick<Paint, 'hex' | 'pigments'>;
+type ClassifiablePaint = Pick<Paint, 'hex' | 'pigments' | 'specialType'>;
 
 /** The CIELAB hue angle, in degrees, between green and yellow. The wheel starts here. */
-const WHEEL_START_HUE = 104;
+const WHEEL_START_HUE = 108;
 
 /** Each sector runs from `minHue` up to the `minHue` of the sector before it. */
 const HUE_SECTORS: readonly { family: HueFamily; minHue: number }[] = [
   { family: 'pink', minHue: 338 },
-  { family: 'violet', minHue: 299 },
+  { family: 'violet', minHue: 302 },
   { family: 'blue', minHue: 226 },
-  { family: 'turquoise', minHue: 172 },
+  { family: 'turquoise', minHue: 174 },
   { family: 'green', minHue: WHEEL_START_HUE },
   { family: 'yellow', minHue: 66 },
   { family: 'orange', minHue: 43 },
@@ -36,12 +36,18 @@ const HUE_SECTORS: readonly { family: HueFamily; minHue: number }[] = [
 
 const MAX_NEUTRAL_CHROMA = 10;
 const MIN_OLIVE_HUE = 90;
-const MAX_OLIVE_LIGHTNESS = 70;
+const MAX_OLIVE_LIGHTNESS = 75;
+const MIN_OLIVE_CHROMA = 20;
 const MAX_BROWN_CHROMA = 48;
 const MAX_BROWN_LIGHTNESS = 72;
 const MIN_BROWN_HUE = 33;
 const MIN_PINK_TINT_LIGHTNESS = 62;
 const EARTH_PIGMENT_PATTERN = /^(PBr\d+|PY4[23]|PR10[12])$/;
+
+/** A dark lemon yellow looks green. */
+function isOlive({ lightness, chroma, hue }: Lch): boolean {
+  return hue >= MIN_OLIVE_HUE && lightness < MAX_OLIVE_LIGHTNESS && chroma >= MIN_OLIVE_CHROMA;
+}
 
 function isEarth({ pigments }: ClassifiablePaint, { lightness, chroma, hue }: Lch): boolean {
   const hasOnlyEarthPigments =
@@ -58,9 +64,7 @@ export function getHueFamily(paint: ClassifiablePaint): HueFamily {
   const sectorFamily = HUE_SECTORS.find(({ minHue }) => hue >= minHue)?.family ?? 'pink';
 
   if (chroma < MAX_NEUTRAL_CHROMA) return 'neutral';
-  if (sectorFamily === 'yellow' && hue >= MIN_OLIVE_HUE && lightness < MAX_OLIVE_LIGHTNESS) {
-    return 'green';
-  }
+  if (sectorFamily === 'yellow' && isOlive(lch)) return 'green';
   if (isEarth(paint, lch)) return 'earth';
   if (sectorFamily === 'red' && lightness >= MIN_PINK_TINT_LIGHTNESS) return 'pink';
   return sectorFamily;
@@ -75,6 +79,7 @@ function getPositionInFamily(hex: string, family: HueFamily): number {
   return family === 'green' && hue <= WHEEL_START_HUE ? wheelAngle + 360 : wheelAngle;
 }
 
+/** Sorts by hue family and then round the wheel. Shimmering paints end their family. */
 export function sortByColorWheel<T extends ClassifiablePaint>(paints: readonly T[]): T[] {
   return paints
     .map((paint) => {
@@ -82,9 +87,15 @@ export function sortByColorWheel<T extends ClassifiablePaint>(paints: readonly T
       return {
         paint,
         familyIndex: HUE_FAMILIES.indexOf(family),
+        shimmerRank: paint.specialType === 'none' ? 0 : 1,
         position: getPositionInFamily(paint.hex, family),
       };
     })
-    .sort((left, right) => left.familyIndex - right.familyIndex || left.position - right.position)
+    .sort(
+      (left, right) =>
+        left.familyIndex - right.familyIndex ||
+        left.shimmerRank - right.shimmerRank ||
+        left.position - right.position,
+    )
     .map(({ paint }) => paint);
 }

@@ -26,8 +26,8 @@ export const TRANSPARENCY_TEXTS: Record<Paint['transparency'], PropertyText> = {
 };
 
 export const STAINING_TEXTS: Record<Paint['staining'], PropertyText> = {
-  low: { value: 'Low', explanation: 'A damp brush lifts it almost back to white paper.' },
-  medium: { value: 'Medium', explanation: 'Most of it lifts, leaving a faint tint behind.' },
+  low: { value: 'Low', explanation: 'A damp brush lifts most of it, even once dry.' },
+  medium: { value: 'Medium', explanation: 'It lifts only in part, leaving a tint behind.' },
   high: { value: 'High', explanation: 'It sinks into the paper, so save your whites first.' },
 };
 
@@ -55,7 +55,7 @@ const SMOOTH_TEXT: PropertyText = {
 };
 
 const SPECIAL_TYPE_TEXTS: Record<Paint['specialType'], PropertyText> = {
-  none: { value: 'None', explanation: 'It is not an iridescent or pearlescent paint.' },
+  none: { value: 'None', explanation: 'No iridescent or pearl finish is added.' },
   iridescent: {
     value: 'Iridescent',
     explanation: 'Mica flakes flash as the paper tilts, most strongly over a dark wash.',

@@ -1,19 +1,47 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Card, TouchableCard } from '@/components/card';
-import { SwatchStrip } from '@/components/swatch/swatch-strip';
+import { WashSwatch } from '@/components/swatch/wash-swatch';
 import { Text } from '@/components/text';
 import { COLLECTIONS, type Collection } from '@/domain/catalog/collections';
+import { predictMix } from '@/domain/mixing/predict-mix';
 import type { Paint } from '@/domain/paint';
+import { listPaintEffects } from '@/domain/paint-effects';
+import { useMixingModel } from '@/hooks/use-settings';
 import { formatPaintCount } from './paint-text';
+
+const COVER_RATIOS = [100, 80];
+const COVER_WATER = 20;
 
 interface CollectionProps {
   collection: Collection;
   paints: readonly Paint[];
 }
 
-function listCoverHexes({ coverPaintIds }: Collection, paints: readonly Paint[]): string[] {
-  return coverPaintIds.flatMap((paintId) => paints.find(({ id }) => id === paintId)?.hex ?? []);
+/** The cover paints run into each other in one wash, as they would on wet paper. */
+function CollectionCover({
+  collection,
+  paints,
+  className,
+}: CollectionProps & { className: string }): ReactElement {
+  const model = useMixingModel();
+  const coverPaints = collection.coverPaintIds.flatMap(
+    (paintId) => paints.find(({ id }) => id === paintId) ?? [],
+  );
+  const hexes = coverPaints.flatMap((paintA, index) => {
+    const paintB = coverPaints[index + 1] ?? paintA;
+    return COVER_RATIOS.map((ratioA) =>
+      predictMix({ paintA, paintB, ratioA, water: COVER_WATER }, model),
+    );
+  });
+  return (
+    <WashSwatch
+      hexes={hexes}
+      effects={listPaintEffects(coverPaints)}
+      shape="wide"
+      className={className}
+    />
+  );
 }
 
 function CollectionCard({
@@ -30,7 +58,7 @@ function CollectionCard({
       onPress={onPress}
       className="min-w-[152px] gap-1.5 p-2"
     >
-      <SwatchStrip hexes={listCoverHexes(collection, paints)} className="h-[72px]" />
+      <CollectionCover collection={collection} paints={paints} className="h-[72px]" />
       <View className="px-1 pb-0.5">
         <Text variant="labelStrong">{name}</Text>
         <Text variant="caption" tone="muted">
@@ -74,7 +102,7 @@ export function CollectionCarousel({ paints, onSelect }: CollectionCarouselProps
 export function CollectionBanner({ collection, paints }: CollectionProps): ReactElement {
   return (
     <Card className="mx-5 mb-2 mt-1 flex-row flex-wrap items-center gap-3 p-3">
-      <SwatchStrip hexes={listCoverHexes(collection, paints)} className="h-[84px] w-[120px]" />
+      <CollectionCover collection={collection} paints={paints} className="h-[84px] w-[120px]" />
       <View className="min-w-40 flex-1 gap-0.5">
         <Text role="heading" variant="heading">
           {collection.name}

@@ -2,9 +2,10 @@ import { hasPaint } from '@/domain/catalog/palette-membership';
 import { describeColor } from '@/domain/color/describe-color';
 import type { Paint } from '@/domain/paint';
 import { listPaintEffects } from '@/domain/paint-effects';
-import type { Palette } from '@/domain/palette';
+import { MAX_PALETTE_PAINT_COUNT, type Palette } from '@/domain/palette';
 
 export const ALREADY_IN_PALETTE_MESSAGE = 'Already in this palette';
+export const PALETTE_LIMIT_MESSAGE = `A palette holds up to ${MAX_PALETTE_PAINT_COUNT} paints`;
 
 export function formatPaintCount(paintCount: number): string {
   return `${paintCount} ${paintCount === 1 ? 'paint' : 'paints'}`;

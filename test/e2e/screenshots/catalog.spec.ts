@@ -54,7 +54,7 @@ test('paint detail', async ({ page }) => {
     await createPalette(library, { name: LONG_PALETTE_NAME, paintIds: listLastPaintIds(60) });
     await createPalette(library, { name: 'Travel tin' });
   });
-  await openApp(page, '/paints/ds-french-ultramarine');
+  await openApp(page, '/(tabs)/(catalog)/paints/ds-french-ultramarine');
   await capture(page, 'paint-detail', { allSizes: true });
   await page.getByText('Special effect').scrollIntoViewIfNeeded();
   await capture(page, 'paint-detail-properties');
@@ -71,7 +71,7 @@ test('paint detail', async ({ page }) => {
 });
 
 test('paint detail of an estimated paint', async ({ page }) => {
-  await openApp(page, '/paints/generic-iridescent-peacock');
+  await openApp(page, '/(tabs)/(catalog)/paints/generic-iridescent-peacock');
   await capture(page, 'paint-detail-estimated');
 });
 
@@ -96,7 +96,7 @@ test('custom paint with the longest name', async ({ page }) => {
 });
 
 test('paint not found', async ({ page }) => {
-  await openApp(page, '/paints/missing');
+  await openApp(page, '/(tabs)/(catalog)/paints/missing');
   await capture(page, 'paint-not-found');
 });
 

@@ -12,7 +12,7 @@ import { listPaintEffects } from '@/domain/paint-effects';
 import { useMixingModel } from '@/hooks/use-settings';
 
 const GRADED_WATERS = [0, 10, 35, 65, 90];
-const DILUTION_WATERS = [0, 20, 40, 60, 80, 90];
+const DILUTION_WATERS = [0, 20, 40, 60, 80];
 
 export function WashCard({ paint }: { paint: Paint }): ReactElement {
   const model = useMixingModel();

@@ -2,8 +2,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, type ReactElement } from 'react';
 import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
+import { useShowToast } from '@/components/toast';
 import { hasPaint } from '@/domain/catalog/palette-membership';
 import type { Paint } from '@/domain/paint';
 import { MAX_PALETTE_PAINT_COUNT, type Palette } from '@/domain/palette';
@@ -17,7 +20,7 @@ import { QueryFallback } from '../../shared/query-fallback';
 import { PaintBrowser } from '../browser/paint-browser';
 import { PaintRow } from '../browser/paint-row';
 import { usePaintQuery } from '../browser/use-paint-query';
-import { ALREADY_IN_PALETTE_MESSAGE, formatPaintCount } from '../paint-text';
+import { ALREADY_IN_PALETTE_MESSAGE, formatPaintCount, PALETTE_LIMIT_MESSAGE } from '../paint-text';
 import { useSingleFlight } from '../use-single-flight';
 import { SelectionMarker } from './selection-marker';
 import { SelectionTray } from './selection-tray';
@@ -25,18 +28,28 @@ import { usePaintSelection } from './use-paint-selection';
 
 const SCREEN_TITLE = 'Add paints';
 
+function CustomPaintCard({ onPress }: { onPress: () => void }): ReactElement {
+  return (
+    <Card className="mx-5 mt-1 px-4">
+      <ListRow title="New custom paint" icon={Plus} onPress={onPress} />
+    </Card>
+  );
+}
+
 interface PaintPickerProps {
   paints: readonly Paint[];
   palette: Palette;
 }
 
 function PaintPicker({ paints, palette }: PaintPickerProps): ReactElement {
+  const showToast = useShowToast();
   const query = usePaintQuery(paints);
   const { selectedPaints, remainingCount, togglePaint } = usePaintSelection(palette);
   const { mutateAsync, isPending, isSuccess, error } = useAddPalettePaints();
   const paintIds = selectedPaints.map(({ id }) => id);
   const hasSelection = paintIds.length > 0;
   const totalCount = new Set([...palette.paints.map(({ id }) => id), ...paintIds]).size;
+  const offersCustomPaint = !query.isRanked && query.filters.length === 0;
   const isSaving = isPending || isSuccess;
 
   // The footer shows a failure from the mutation's `error`.
@@ -48,7 +61,8 @@ function PaintPicker({ paints, palette }: PaintPickerProps): ReactElement {
   }, [isSuccess]);
 
   function openCustomPaintForm(): void {
-    router.navigate(getCustomPaintHref({ paletteId: palette.id }));
+    if (remainingCount <= 0) showToast({ message: PALETTE_LIMIT_MESSAGE });
+    else router.navigate(getCustomPaintHref({ paletteId: palette.id }));
   }
 
   function renderPaint(paint: Paint): ReactElement {
@@ -70,9 +84,7 @@ function PaintPicker({ paints, palette }: PaintPickerProps): ReactElement {
     <>
       {error && <Notice isError message={getSaveErrorMessage(error)} />}
       {remainingCount <= 0 && !error && !isSaving && (
-        <Notice
-          message={`That’s all ${MAX_PALETTE_PAINT_COUNT} places filled. Take a paint out to make room for another.`}
-        />
+        <Notice message={`Full at ${MAX_PALETTE_PAINT_COUNT} paints`} />
       )}
       {hasSelection && <SelectionTray paints={selectedPaints} onDeselect={togglePaint} />}
       <Button
@@ -91,20 +103,10 @@ function PaintPicker({ paints, palette }: PaintPickerProps): ReactElement {
       onBack={navigateBack}
       scrolls={false}
       footer={footer}
-      actions={
-        <Button
-          title="Custom"
-          label="New custom paint"
-          icon={Plus}
-          variant="secondary"
-          size="small"
-          disabled={remainingCount <= 0}
-          onPress={openCustomPaintForm}
-        />
-      }
     >
       <PaintBrowser
         query={query}
+        header={offersCustomPaint ? <CustomPaintCard onPress={openCustomPaintForm} /> : undefined}
         renderPaint={renderPaint}
         onCreateCustomPaint={openCustomPaintForm}
       />

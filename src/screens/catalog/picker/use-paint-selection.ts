@@ -4,7 +4,7 @@ import { useShowToast } from '@/components/toast';
 import { hasPaint } from '@/domain/catalog/palette-membership';
 import type { Paint } from '@/domain/paint';
 import { MAX_PALETTE_PAINT_COUNT, type Palette } from '@/domain/palette';
-import { ALREADY_IN_PALETTE_MESSAGE } from '../paint-text';
+import { ALREADY_IN_PALETTE_MESSAGE, PALETTE_LIMIT_MESSAGE } from '../paint-text';
 
 interface PaintSelection {
   /** In the order of selection. */
@@ -26,7 +26,7 @@ export function usePaintSelection(palette: Palette): PaintSelection {
     } else if (hasPaint(palette, paint.id)) {
       showToast({ message: ALREADY_IN_PALETTE_MESSAGE });
     } else if (remainingCount <= 0) {
-      showToast({ message: `A palette holds up to ${MAX_PALETTE_PAINT_COUNT} paints` });
+      showToast({ message: PALETTE_LIMIT_MESSAGE });
     } else {
       playHapticTick();
       setSelectedPaints([...selectedPaints, paint]);
