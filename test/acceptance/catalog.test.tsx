@@ -186,6 +186,16 @@ describe('Paint detail', () => {
     expect(screen).toHavePathnameWithParams(`/custom-paint?paintId=${seeded}`);
   });
 
+  it('returns to the Catalogue after its custom paint is deleted', async () => {
+    await renderSeededApp(seedCustomPaint, () => '/catalog');
+    await press(/^50% Slate/);
+    await press('Edit paint');
+    await press('Delete paint');
+    await press('Delete');
+    expect(await screen.findByRole('heading', { name: 'Catalogue' })).toBeOnTheScreen();
+    expect(screen.getByText(`${PAINT_COUNT} paints`)).toBeOnTheScreen();
+  });
+
   it('links a paint in a palette to Match my paint', async () => {
     const { seeded } = await renderSeededApp(seedStudioPalette, () => '/paints/ds-viridian');
     await press('Match my paint');

@@ -72,6 +72,17 @@ describe('picker mode', () => {
     expect(await listStoredPaintIds()).toEqual(['ds-viridian']);
   });
 
+  it('keeps the selection while a custom paint is created', async () => {
+    await renderPicker();
+    await selectPaint('Viridian');
+    await press('Clear search');
+    await press('New custom paint');
+    await typeInto('Paint name', 'River mud');
+    await press('Save paint');
+    expect(await screen.findByText('Studio · 2 of 60')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Add 1 paint' })).toBeEnabled();
+  });
+
   it('asks before discarding a selection', async () => {
     await renderPicker();
     await selectPaint('Viridian');

@@ -11,11 +11,11 @@ import { SwatchStrip } from '@/components/swatch/swatch-strip';
 import { useShowToast } from '@/components/toast';
 import { hasPaint } from '@/domain/catalog/palette-membership';
 import { MAX_PALETTE_PAINT_COUNT, type Palette } from '@/domain/palette';
-import { getSaveErrorMessage } from '@/domain/rule-error';
-import { useAddPalettePaints } from '@/hooks/use-palettes';
+import { normalizeName } from '@/domain/text';
+import { useAddPalettePaints, useCreatePalette } from '@/hooks/use-palettes';
+import { PaletteNameForm } from '../../palette/options/palette-name-form';
+import { useSave } from '../../palette/use-save';
 import { formatPaintCount } from '../paint-text';
-import { useSingleFlight } from '../use-single-flight';
-import { NewPaletteForm } from './new-palette-form';
 
 const PREVIEW_PAINT_COUNT = 4;
 
@@ -46,13 +46,14 @@ export function PaletteChooser({
 }: PaletteChooserProps): ReactElement {
   const showToast = useShowToast();
   const addPaints = useAddPalettePaints();
+  const createPalette = useCreatePalette();
   const [isCreating, setIsCreating] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { save, saveError, clearError } = useSave();
 
   function closeChooser(): void {
     onClose();
     setIsCreating(false);
-    setErrorMessage(null);
+    clearError();
   }
 
   function confirmAddition(paletteName: string): void {
@@ -60,26 +61,27 @@ export function PaletteChooser({
     showToast({ message: `Added to ${paletteName}` });
   }
 
-  const addToPalette = useSingleFlight(async ({ id, name }: Palette) => {
-    try {
-      await addPaints.mutateAsync({ paletteId: id, paintIds: [paintId] });
-      confirmAddition(name);
-    } catch (error) {
-      setErrorMessage(getSaveErrorMessage(error));
-    }
-  });
+  async function addToPalette({ id, name }: Palette): Promise<void> {
+    await addPaints.mutateAsync({ paletteId: id, paintIds: [paintId] });
+    confirmAddition(name);
+  }
+
+  async function addToNewPalette(name: string): Promise<void> {
+    await createPalette.mutateAsync({ name, paintIds: [paintId] });
+    confirmAddition(normalizeName(name));
+  }
 
   if (isCreating || palettes.length === 0) {
     return (
       <Sheet visible={visible} title="Add to a new palette" onClose={closeChooser}>
-        <NewPaletteForm paintId={paintId} onCreated={confirmAddition} />
+        <PaletteNameForm initialName="" submitTitle="Create and add" onSubmit={addToNewPalette} />
       </Sheet>
     );
   }
 
   const footer = (
     <>
-      {errorMessage !== null && <Notice isError message={errorMessage} />}
+      {saveError !== undefined && <Notice isError message={saveError} />}
       <Button
         title="New palette"
         icon={Plus}
@@ -96,7 +98,7 @@ export function PaletteChooser({
             key={palette.id}
             title={palette.name}
             description={describePalette(palette, paintId)}
-            onPress={() => addToPalette(palette)}
+            onPress={() => save(() => addToPalette(palette))}
             trailing={<Icon icon={hasPaint(palette, paintId) ? Check : Plus} />}
             leading={
               <SwatchStrip

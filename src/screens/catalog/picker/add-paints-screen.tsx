@@ -10,9 +10,9 @@ import { useShowToast } from '@/components/toast';
 import { hasPaint } from '@/domain/catalog/palette-membership';
 import type { Paint } from '@/domain/paint';
 import { MAX_PALETTE_PAINT_COUNT, type Palette } from '@/domain/palette';
-import { getSaveErrorMessage } from '@/domain/rule-error';
 import { usePaints } from '@/hooks/use-paints';
 import { useAddPalettePaints, usePalette } from '@/hooks/use-palettes';
+import { useSave } from '../../palette/use-save';
 import { getCustomPaintHref, navigateBack } from '../../routes';
 import { DiscardGuard } from '../../shared/discard-guard';
 import { NotFoundScreen } from '../../shared/not-found-screen';
@@ -21,7 +21,6 @@ import { PaintBrowser } from '../browser/paint-browser';
 import { PaintRow } from '../browser/paint-row';
 import { usePaintQuery } from '../browser/use-paint-query';
 import { ALREADY_IN_PALETTE_MESSAGE, formatPaintCount, PALETTE_LIMIT_MESSAGE } from '../paint-text';
-import { useSingleFlight } from '../use-single-flight';
 import { SelectionMarker } from './selection-marker';
 import { SelectionTray } from './selection-tray';
 import { usePaintSelection } from './use-paint-selection';
@@ -45,17 +44,14 @@ function PaintPicker({ paints, palette }: PaintPickerProps): ReactElement {
   const showToast = useShowToast();
   const query = usePaintQuery(paints);
   const { selectedPaints, remainingCount, togglePaint } = usePaintSelection(palette);
-  const { mutateAsync, isPending, isSuccess, error } = useAddPalettePaints();
+  const { mutateAsync: addPaints, isSuccess } = useAddPalettePaints();
+  const { save, isSaving, saveError } = useSave();
   const paintIds = selectedPaints.map(({ id }) => id);
   const hasSelection = paintIds.length > 0;
   const totalCount = new Set([...palette.paints.map(({ id }) => id), ...paintIds]).size;
   const offersCustomPaint = !query.isRanked && query.filters.length === 0;
-  const isSaving = isPending || isSuccess;
+  const isBusy = isSaving || isSuccess;
 
-  // The footer shows a failure from the mutation's `error`.
-  const addPaints = useSingleFlight(() =>
-    mutateAsync({ paletteId: palette.id, paintIds }).catch(() => undefined),
-  );
   useEffect(() => {
     if (isSuccess) navigateBack();
   }, [isSuccess]);
@@ -82,16 +78,16 @@ function PaintPicker({ paints, palette }: PaintPickerProps): ReactElement {
 
   const footer = (
     <>
-      {error && <Notice isError message={getSaveErrorMessage(error)} />}
-      {remainingCount <= 0 && !error && !isSaving && (
+      {saveError !== undefined && <Notice isError message={saveError} />}
+      {remainingCount <= 0 && saveError === undefined && !isBusy && (
         <Notice message={`Full at ${MAX_PALETTE_PAINT_COUNT} paints`} />
       )}
       {hasSelection && <SelectionTray paints={selectedPaints} onDeselect={togglePaint} />}
       <Button
         title={hasSelection ? `Add ${formatPaintCount(paintIds.length)}` : 'Choose paints to add'}
         disabled={!hasSelection}
-        busy={isSaving}
-        onPress={addPaints}
+        busy={isBusy}
+        onPress={() => save(() => addPaints({ paletteId: palette.id, paintIds }))}
       />
     </>
   );
