@@ -4,7 +4,7 @@ import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { Database } from '@/services/database';
 
-import { isWriteStatement, openSqlJsDatabase } from './sql-js-database';
+import { createWriteClassifier, openSqlJsDatabase } from './sql-js-database';
 
 const STORAGE_KEY = 'database';
 
@@ -14,15 +14,28 @@ export async function openPreviewDatabase(): Promise<Database> {
     initSqlJs({ locateFile: () => sqlWasmUrl }),
     get<Uint8Array>(STORAGE_KEY),
   ]);
-  const database = openSqlJsDatabase(sqlJs, storedBytes);
-  let isInTransaction = false;
+  let savedBytes = storedBytes;
+  let database = openSqlJsDatabase(sqlJs, savedBytes);
+  const classifyWrite = createWriteClassifier();
+
+  async function saveOrRevert(): Promise<void> {
+    const bytes = database.exportBytes();
+    try {
+      await set(STORAGE_KEY, bytes);
+      savedBytes = bytes;
+    } catch (error) {
+      // On a phone, a write that does not reach the disk is rolled back.
+      database = openSqlJsDatabase(sqlJs, savedBytes);
+      await database.execute('pragma foreign_keys = on', []);
+      throw error;
+    }
+  }
 
   return {
     async execute(sql, parameters) {
-      if (sql === 'begin') isInTransaction = true;
-      if (sql === 'commit' || sql === 'rollback') isInTransaction = false;
+      const writeKind = classifyWrite(sql);
       const rows = await database.execute(sql, parameters);
-      if (!isInTransaction && isWriteStatement(sql)) await set(STORAGE_KEY, database.exportBytes());
+      if (writeKind === 'durable') await saveOrRevert();
       return rows;
     },
   };

@@ -2,14 +2,30 @@ import type { SqlJsStatic } from 'sql.js';
 
 import type { Database, SqlRow } from '@/services/database';
 
+const WRITE_STATEMENT = /^\s*(insert|update|delete|create|alter|drop|pragma user_version =)/i;
+
 export interface SqlJsDatabase extends Database {
   /** Returns the database file. Rolls back a transaction that is open, as a killed app would. */
   exportBytes(): Uint8Array;
 }
 
-/** Returns true if `sql` can change stored data. A commit counts, since it writes to the file. */
-export function isWriteStatement(sql: string): boolean {
-  return /^\s*(insert|update|delete|create|alter|drop|commit|pragma user_version =)/i.test(sql);
+/** 'pending' changes data inside a transaction. 'durable' changes the database file. */
+type WriteKind = 'none' | 'pending' | 'durable';
+
+/** Returns a function to call with each statement in turn. A read-only commit is not a write. */
+export function createWriteClassifier(): (sql: string) => WriteKind {
+  let transaction: { hasWritten: boolean } | null = null;
+  return (sql) => {
+    if (sql === 'begin' || sql === 'commit' || sql === 'rollback') {
+      const isDurable = sql === 'commit' && transaction?.hasWritten;
+      transaction = sql === 'begin' ? { hasWritten: false } : null;
+      return isDurable ? 'durable' : 'none';
+    }
+    if (!WRITE_STATEMENT.test(sql)) return 'none';
+    if (!transaction) return 'durable';
+    transaction.hasWritten = true;
+    return 'pending';
+  };
 }
 
 /** Opens an in-memory SQLite database from the file `bytes`, or an empty one. */

@@ -10,7 +10,9 @@ import { useLibraryMutation, type LibraryMutation } from './use-library-mutation
 import { useLibrary } from './use-services';
 
 export function useSaveBackup(): LibraryMutation<ProgressListener, SavedBackup | null> {
-  return useLibraryMutation(saveBackup, [QUERY_KEYS.settings]);
+  return useLibraryMutation<ProgressListener, SavedBackup | null>(saveBackup, [
+    QUERY_KEYS.settings,
+  ]);
 }
 
 interface PickedBackup {

@@ -4,7 +4,7 @@ import initSqlJs from 'sql.js';
 
 import type { Database } from '@/services/database';
 
-import { isWriteStatement, openSqlJsDatabase } from '../../dev/services/sql-js-database';
+import { createWriteClassifier, openSqlJsDatabase } from '../../dev/services/sql-js-database';
 import { createFakeBackupFiles } from './backup-files';
 import { createFakePhotoServices } from './photo-services';
 import { createWriteFaults } from './write-faults';
@@ -23,9 +23,10 @@ export async function createFakeServices({ databaseBytes, photoFiles }: StoredDa
   const sqlJsDatabase = openSqlJsDatabase(sqlJs, databaseBytes);
   const { recordWrite, failWrite, getWriteCount } = createWriteFaults();
 
+  const classifyWrite = createWriteClassifier();
   const database: Database = {
     async execute(sql, parameters) {
-      if (isWriteStatement(sql)) recordWrite();
+      if (classifyWrite(sql) !== 'none') recordWrite();
       return sqlJsDatabase.execute(sql, parameters);
     },
   };

@@ -46,19 +46,19 @@ function declareSize(bytes: Uint8Array, namePrefix: string, byteCount: number) {
 }
 
 const REFUSED_FILES: [string, () => Uint8Array, RegExp][] = [
-  ['an empty file', () => new Uint8Array(), /isn't a backup/],
-  ['a text file', () => strToU8('A shopping list'.repeat(10)), /isn't a backup/],
-  ['another zip', () => zipSync({ 'notes.txt': strToU8('notes') }), /isn't a backup/],
+  ['an empty file', () => new Uint8Array(), /isn’t a backup/],
+  ['a text file', () => strToU8('A shopping list'.repeat(10)), /isn’t a backup/],
+  ['another zip', () => zipSync({ 'notes.txt': strToU8('notes') }), /isn’t a backup/],
   [
     "another app's library.json",
     () => zipSync({ 'library.json': strToU8('{}') }),
-    /isn't a backup/,
+    /isn’t a backup/,
   ],
   ['a truncated file', () => backupBytes.slice(0, -1), /damaged/],
   ['a newer version', () => editContents((contents) => (contents.version = 2)), /newer version/],
-  ['a path with ..', () => addEntry('photos/../../evil.jpg'), /wasn't opened/],
-  ['a path with ..\\', () => addEntry('..\\evil.jpg'), /wasn't opened/],
-  ['an absolute path', () => addEntry('/evil.jpg'), /wasn't opened/],
+  ['a path with ..', () => addEntry('photos/../../evil.jpg'), /wasn’t opened/],
+  ['a path with ..\\', () => addEntry('..\\evil.jpg'), /wasn’t opened/],
+  ['an absolute path', () => addEntry('/evil.jpg'), /wasn’t opened/],
   [
     'a photo id that is a path',
     () => editContents(({ photos }) => (photos[0].id = '../a')),

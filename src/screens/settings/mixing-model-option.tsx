@@ -13,11 +13,11 @@ import { predictMix } from '@/domain/mixing/predict-mix';
 const MODEL_TEXTS: Record<MixingModelId, { title: string; description: string }> = {
   spectral: {
     title: 'Pigment',
-    description: 'Recommended. Follows how pigments absorb light, so mixes and tints stay true.',
+    description: 'Mixes the way real pigments absorb light. Recommended.',
   },
   rgb: {
     title: 'Simple RGB',
-    description: 'Mixes screen colours. Mixes come out duller than paint, and tints greyer.',
+    description: 'Blends screen colours, so washes look greyer than real paint.',
   },
 };
 
@@ -30,8 +30,8 @@ const YELLOW: MixablePaint = {
   specialType: 'none',
 };
 const BLUE: MixablePaint = { ...YELLOW, hex: '#0B4EA2' };
-const YELLOW_RATIOS = [100, 90, 75, 50, 20, 0];
-const EXAMPLE_WATER = 30;
+const YELLOW_RATIOS = [100, 100, 96, 88, 70, 35, 0, 0];
+const EXAMPLE_WATER = 20;
 
 interface MixingModelOptionProps {
   modelId: MixingModelId;
@@ -59,10 +59,10 @@ export function MixingModelOption({
       accessibilityHint={description}
       aria-checked={isSelected}
       onPress={onSelect}
-      className="flex-row flex-wrap items-center gap-3 py-3"
+      className="flex-row items-center gap-3 py-3"
     >
-      <WashSwatch hexes={hexes} shape="wide" className="h-16 w-24" />
-      <View className="grow basis-44 gap-0.5">
+      <WashSwatch hexes={hexes} shape="wide" className="h-16 w-[88px]" />
+      <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
           <Text variant="bodyMedium" className="flex-1">
             {title}

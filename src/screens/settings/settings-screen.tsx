@@ -26,7 +26,7 @@ import { RowGroup, Section } from './section';
 import { SETTINGS_ROUTES } from './settings-routes';
 
 const APPEARANCE_OPTIONS: { value: Appearance; title: string }[] = [
-  { value: 'system', title: 'Automatic' },
+  { value: 'system', title: 'System' },
   { value: 'light', title: 'Light' },
   { value: 'dark', title: 'Dark' },
 ];

@@ -12,9 +12,9 @@ import { RowGroup, Section } from '../section';
 
 const EXAMPLE_TARGET_HEX = '#7FA05C';
 const EXAMPLE_MIXES = [
-  { hex: '#81A35C', caption: 'Hard to tell apart' },
-  { hex: '#7FAE70', caption: 'Near enough to paint' },
-  { hex: '#A9A04E', caption: 'A different colour' },
+  { hex: '#81A35C', caption: 'Very close' },
+  { hex: '#7FAE70', caption: 'Near' },
+  { hex: '#A9A04E', caption: 'Difficult' },
 ];
 
 function MatchExample({ hex, caption }: { hex: string; caption: string }): ReactElement {
@@ -46,7 +46,7 @@ export function MatchesScreen(): ReactElement {
       <Section title="From your paints to a percentage">
         <RowGroup>
           <FactRow title="Every pair is tried">
-            Each two paints in your palette are weighed at every ratio from 5:95 to 95:5, from full
+            Each pair of paints in your palette is tried at every ratio from 5:95 to 95:5, from full
             strength to a pale wash.
           </FactRow>
           <FactRow title="The dry wash is predicted">

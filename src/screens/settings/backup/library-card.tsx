@@ -22,14 +22,14 @@ export function LibraryCard(): ReactElement {
   };
   return (
     <Card className="gap-3 p-4">
-      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
-        {RECORD_LABELS.map(({ kind, title }) => {
+      <View className="flex-row flex-wrap gap-y-3">
+        {RECORD_LABELS.map(({ kind, title, singularTitle }) => {
           const count = counts[kind];
           return (
-            <View key={kind} accessible>
+            <View key={kind} accessible className="w-1/2 pr-2">
               <Text variant="figure">{count === undefined ? '–' : formatNumber(count)}</Text>
               <Text variant="caption" tone="muted">
-                {title}
+                {count === 1 ? singularTitle : title}
               </Text>
             </View>
           );
