@@ -45,6 +45,11 @@ float computeRim(float edgeDistance) {
   return exp(min(edgeDistance, 0.0) / 1.3);
 }
 
+// Scales the distance from the paper, so a zero-mean density keeps the mean color.
+float3 applyDensity(float3 color, float3 paperColor, float density) {
+  return color - min(paperColor - color, color + 0.05) * density;
+}
+
 float computeCoverage(float edgeDistance) {
   return 1.0 - smoothstep(-0.35, 0.35, edgeDistance);
 }

@@ -32,10 +32,8 @@ half4 main(float2 position) {
   float edgeDistance = boxDistance + sampleEdgeOffset(position);
   float3 color = sampleGradient(
     position.x / size.x * 1.1 - 0.08 + sampleNoise(position / 46.0) * 0.03);
-  // Texture scales the distance from the paper by a zero-mean factor, which keeps the mean color.
-  float3 headroom = min(paper - color, color + 0.05);
   float density = sampleGrain(position, granulation) * 0.13 + computeRim(edgeDistance) * 0.3;
-  color -= headroom * density;
+  color = applyDensity(color, paper, density);
   color += sheen * sampleSheen(position, size.x - targetWidth) * min(1.03 - color, color + 0.05) * 0.2;
   return half4(mix(paper, saturate(color), computeCoverage(edgeDistance)), 1.0);
 }

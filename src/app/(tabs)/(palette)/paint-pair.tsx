@@ -1,0 +1,1 @@
+export { PaintPairScreen as default } from '@/screens/palette/chart/paint-pair-screen';

@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useMemo, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Badge } from '@/components/badge';
+import { PaperCard, TouchableCard } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { LargeWash } from '@/components/swatch/large-wash';
+import { Text } from '@/components/text';
+import { describeColor } from '@/domain/color/describe-color';
+import type { Paint } from '@/domain/paint';
+import { listPaintEffects } from '@/domain/paint-effects';
+import { computePairGrid, type ChartCell } from '@/domain/palette-analysis/mixing-chart';
+import { useMixingModel } from '@/hooks/use-settings';
+import { getEditorHref } from '../../routes';
+import { PairCellSwatch, RatioRows, selectWaters, WaterHeader } from './pair-grid';
+
+const BLEND_WATER = 20;
+const WATER_HEADER_INDEXES = [1];
+
+function openEditor({ paintA, paintB, ratioA, water, hex }: ChartCell): void {
+  router.push(
+    getEditorHref({ paintAId: paintA.id, paintBId: paintB.id, ratioA, water, targetHex: hex }),
+  );
+}
+
+/** One wash that runs from the first row's mix to the last row's. */
+function PairBlend({ rows }: { rows: ChartCell[][] }): ReactElement {
+  const { paintA, paintB } = rows[0][0];
+  const hexes = rows.flat().flatMap(({ water, hex }) => (water === BLEND_WATER ? hex : []));
+  return (
+    <PaperCard className="gap-1 p-2">
+      <LargeWash
+        hexes={hexes}
+        effects={listPaintEffects([paintA, paintB])}
+        label={`A wash from ${describeColor(hexes[0])} to ${describeColor(hexes[hexes.length - 1])}`}
+        className="h-[72px]"
+      />
+      <View className="flex-row justify-between gap-4 px-1.5 pb-0.5">
+        <Text variant="label" className="shrink">
+          {paintA.name}
+        </Text>
+        <Text variant="label" className="shrink text-right">
+          {paintB.name}
+        </Text>
+      </View>
+    </PaperCard>
+  );
+}
+
+function NeutralMixCard({ cell }: { cell: ChartCell }): ReactElement {
+  const setting = `${cell.ratioA}:${100 - cell.ratioA} with ${cell.water}% water`;
+  return (
+    <TouchableCard
+      label={`This pair makes a grey. Most neutral at ${setting}`}
+      onPress={() => openEditor(cell)}
+      className="flex-row items-center gap-3 py-2 pl-2 pr-3"
+    >
+      <View className="h-12 w-12">
+        <PairCellSwatch cell={cell} isMarked />
+      </View>
+      <View className="flex-1">
+        <Text variant="labelStrong">This pair makes a grey</Text>
+        <Text variant="caption" tone="muted">
+          Most neutral at {setting}
+        </Text>
+      </View>
+      <Icon icon={ChevronRight} tone="muted" />
+    </TouchableCard>
+  );
+}
+
+export function PairMixes({ paintA, paintB }: { paintA: Paint; paintB: Paint }): ReactElement {
+  const model = useMixingModel();
+  const waters = selectWaters(useWindowDimensions().width);
+  const { rows, mostNeutralCell } = useMemo(() => {
+    const grid = computePairGrid(paintA, paintB, model);
+    // Starts from the most of paint A, as the blend does.
+    return { ...grid, rows: [...grid.rows].reverse() };
+  }, [paintA, paintB, model]);
+
+  return (
+    <ScrollView stickyHeaderIndices={WATER_HEADER_INDEXES} contentContainerClassName="px-5 pb-6">
+      <View className="gap-2 pb-3">
+        <PairBlend rows={rows} />
+        {mostNeutralCell && <NeutralMixCard cell={mostNeutralCell} />}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 pt-1">
+          <Text variant="caption" tone="muted" className="shrink">
+            Tap a mix to open it in the editor.
+          </Text>
+          {listPaintEffects([paintA, paintB]).length > 0 && <Badge text="approximate" />}
+        </View>
+      </View>
+      <View>
+        <WaterHeader waters={waters} />
+      </View>
+      <RatioRows rows={rows} waters={waters} markedCell={mostNeutralCell} onOpenCell={openEditor} />
+    </ScrollView>
+  );
+}
