@@ -6,8 +6,10 @@ import {
   type SkRuntimeEffect,
 } from '@shopify/react-native-skia';
 import { useEffect, useMemo } from 'react';
-import type { Rgb } from '@/domain/color/srgb';
+import { convertHexToRgb, type Rgb } from '@/domain/color/srgb';
+import { PAPER_HEX } from '@/domain/mixing/mix-settings';
 
+export const PAPER_UNIFORM = convertHexToRgb(PAPER_HEX).map((byte) => byte / 255);
 const BYTES_PER_PIXEL = 4;
 
 function compileShader(source: string): SkRuntimeEffect {

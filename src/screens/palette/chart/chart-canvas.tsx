@@ -8,17 +8,19 @@ import {
 } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
-import { useLookupImage, useRuntimeShader } from '@/components/swatch/skia-resources';
+import {
+  PAPER_UNIFORM,
+  useLookupImage,
+  useRuntimeShader,
+} from '@/components/swatch/skia-resources';
 import { hasSheen } from '@/components/swatch/wash';
 import { WASH_NOISE_SKSL } from '@/components/swatch/wash-noise';
 import { convertHexToRgb, type Rgb } from '@/domain/color/srgb';
-import { PAPER_HEX } from '@/domain/mixing/mix-settings';
 import { listPaintEffects } from '@/domain/paint-effects';
 import type { ChartCell } from '@/domain/palette-analysis/mixing-chart';
 import type { ChartLayout } from './chart-layout';
 import type { ChartScroll } from './use-chart-gestures';
 
-const PAPER_UNIFORM = convertHexToRgb(PAPER_HEX).map((byte) => byte / 255);
 const NEAREST_SAMPLING = { filter: FilterMode.Nearest, mipmap: MipmapMode.None };
 
 /** The cost depends on the viewport's size alone, however many paints the chart has. */

@@ -38,7 +38,9 @@ export function computeChartLayout(
   const visibleColumnCount = Math.max(1, Math.floor(width / minCellSize - 0.25) + 0.25);
   const scrollingCellSize = Math.max(minCellSize, width / visibleColumnCount);
   const fitsWidth = paintCount * minCellSize <= width;
-  const cellSize = Math.floor(fitsWidth ? Math.max(minCellSize, fittedCellSize) : scrollingCellSize);
+  const cellSize = Math.floor(
+    fitsWidth ? Math.max(minCellSize, fittedCellSize) : scrollingCellSize,
+  );
 
   const contentSize = paintCount * cellSize;
   return {

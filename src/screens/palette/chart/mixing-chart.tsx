@@ -9,7 +9,7 @@ import type { Palette } from '@/domain/palette';
 import type { ChartCell } from '@/domain/palette-analysis/mixing-chart';
 import { useMixingChart } from '@/hooks/use-mixing-chart';
 import { getPaintHref } from '../../routes';
-import { TaskFallback } from '../../shared/task-fallback';
+import { TaskError, TaskProgress } from '../../shared/task-fallback';
 import { TooFewPaints } from '../../shared/too-few-paints';
 import { ChartGrid } from './chart-grid';
 import { MAX_LABEL_SCALE } from './chart-layout';
@@ -24,15 +24,8 @@ export function MixingChart({ palette }: { palette: Palette }): ReactElement {
   if (palette.paints.length < 2) {
     return <TooFewPaints palette={palette} message="The chart shows how every pair mixes." />;
   }
-  if (!task.result) {
-    return (
-      <TaskFallback
-        task={task}
-        progressLabel="Mixing every pair…"
-        errorTitle="Couldn’t paint the chart"
-      />
-    );
-  }
+  if (task.error) return <TaskError title="Couldn’t paint the chart" onRetry={task.retry} />;
+  if (!task.result) return <TaskProgress label="Mixing every pair…" progress={task.progress} />;
 
   function openCell({ paintA, paintB }: ChartCell): void {
     const isSinglePaint = paintA.id === paintB.id;

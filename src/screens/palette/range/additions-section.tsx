@@ -1,0 +1,121 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { IconButton } from '@/components/icon-button';
+import { Text } from '@/components/text';
+import { useShowToast } from '@/components/toast';
+import { Touchable } from '@/components/touchable';
+import type { Paint } from '@/domain/paint';
+import type { Palette } from '@/domain/palette';
+import type { ColorRange, PaintAddition } from '@/domain/palette-analysis/color-range';
+import { getSaveErrorMessage } from '@/domain/rule-error';
+import { useAddPalettePaints, useRemovePalettePaint } from '@/hooks/use-palettes';
+import { PaintSwatch } from '../../shared/paint-swatch';
+
+/** Adds a paint to `palette`, and reports the result in a toast that offers Undo. */
+function useAddPaint(palette: Palette): { addPaint: (paint: Paint) => void; isAdding: boolean } {
+  const addPaints = useAddPalettePaints();
+  const removePaint = useRemovePalettePaint();
+  const showToast = useShowToast();
+  const showError = (error: unknown): void => showToast({ message: getSaveErrorMessage(error) });
+
+  function addPaint(paint: Paint): void {
+    const undo = (): void =>
+      void removePaint.mutateAsync({ paletteId: palette.id, paintId: paint.id }).catch(showError);
+    addPaints
+      .mutateAsync({ paletteId: palette.id, paintIds: [paint.id] })
+      .then(
+        () =>
+          showToast({ message: `Added ${paint.name}`, action: { title: 'Undo', onPress: undo } }),
+        showError,
+      );
+  }
+
+  return { addPaint, isAdding: addPaints.isPending };
+}
+
+interface PreviewActionsProps {
+  palette: Palette;
+  paint: Paint;
+  onClose: () => void;
+}
+
+export function PreviewActions({ palette, paint, onClose }: PreviewActionsProps): ReactElement {
+  const { addPaint, isAdding } = useAddPaint(palette);
+  return (
+    <View className="flex-row items-center gap-2">
+      <Button
+        size="small"
+        icon={Plus}
+        title="Add to palette"
+        busy={isAdding}
+        onPress={() => addPaint(paint)}
+        className="flex-1"
+      />
+      <IconButton outlined icon={X} label="End preview" onPress={onClose} />
+    </View>
+  );
+}
+
+interface AdditionsSectionProps {
+  palette: Palette;
+  range: ColorRange;
+  onPreview: (addition: PaintAddition) => void;
+}
+
+export function AdditionsSection({
+  palette,
+  range,
+  onPreview,
+}: AdditionsSectionProps): ReactElement {
+  const { addPaint, isAdding } = useAddPaint(palette);
+  return (
+    <View className="gap-2">
+      <View>
+        <Text role="heading" variant="heading">
+          Paints that would add the most
+        </Text>
+        <Text variant="caption" tone="muted">
+          {range.additions.length > 0
+            ? 'Tap one to preview it on the wheel.'
+            : 'No paint in the catalogue would bring another everyday colour within reach.'}
+        </Text>
+      </View>
+      {range.additions.map((addition) => {
+        const { paint, coveragePct } = addition;
+        const gainPct = coveragePct - range.coveragePct;
+        return (
+          <Card key={paint.id} className="flex-row items-center gap-1 pr-2">
+            <Touchable
+              label={`Preview ${paint.name}, which would reach ${coveragePct}%`}
+              onPress={() => onPreview(addition)}
+              className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1 p-2"
+            >
+              <PaintSwatch paint={paint} shape="square" className="h-14 w-14" />
+              <View className="grow basis-20">
+                <Text variant="label">{paint.name}</Text>
+                <Text variant="caption" tone="muted">
+                  {[paint.brand, paint.pigments.join(' ')].filter(Boolean).join(' · ')}
+                </Text>
+              </View>
+              <Text variant="figure" tabular>
+                {gainPct > 0 ? `+${gainPct}` : '<1'}
+                <Text variant="captionMedium">%</Text>
+              </Text>
+            </Touchable>
+            <IconButton
+              outlined
+              icon={Plus}
+              label={`Add ${paint.name} to ${palette.name}`}
+              disabled={isAdding}
+              onPress={() => addPaint(paint)}
+            />
+          </Card>
+        );
+      })}
+    </View>
+  );
+}

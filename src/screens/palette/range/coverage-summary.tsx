@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ProgressBar } from '@/components/progress-bar';
+import { Text } from '@/components/text';
+import { GOOD_MATCH_PCT } from '@/domain/mixing/match';
+import type { MixableRange, PaintAddition } from '@/domain/palette-analysis/color-range';
+
+interface CoverageSummaryProps {
+  /** Null while the range is being measured. */
+  range: MixableRange | null;
+  progress: number;
+  preview?: PaintAddition;
+}
+
+export function CoverageSummary({ range, progress, preview }: CoverageSummaryProps): ReactElement {
+  if (!range) {
+    return (
+      <View className="min-h-[54px] justify-center px-1">
+        <ProgressBar label="Mixing every pair at every strength…" progress={progress} />
+      </View>
+    );
+  }
+  const { coveragePct } = preview ?? range;
+  const detail = preview
+    ? `with ${preview.paint.name}, up from ${range.coveragePct}%`
+    : `mix to a match of ${GOOD_MATCH_PCT}% or better`;
+  return (
+    <View
+      accessible
+      role="summary"
+      aria-label={`${coveragePct}% of everyday colours ${detail}`}
+      aria-live="polite"
+      className="flex-row flex-wrap items-center gap-x-3 px-1"
+    >
+      <Text variant="display" tabular>
+        {coveragePct}
+        <Text variant="figure">%</Text>
+      </Text>
+      <View className="grow basis-36">
+        <Text variant="labelStrong">of everyday colours</Text>
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
+      </View>
+    </View>
+  );
+}
