@@ -9,7 +9,7 @@ import type { Palette } from '@/domain/palette';
 import type { ChartCell } from '@/domain/palette-analysis/mixing-chart';
 import { useMixingChart } from '@/hooks/use-mixing-chart';
 import { getPaintHref } from '../../routes';
-import { TaskError, TaskProgress } from '../../shared/task-fallback';
+import { TaskError, TaskProgress } from '../../shared/task-states';
 import { TooFewPaints } from '../../shared/too-few-paints';
 import { ChartGrid } from './chart-grid';
 import { MAX_LABEL_SCALE } from './chart-layout';

@@ -4,10 +4,12 @@ import { WashSwatch } from '@/components/swatch/wash-swatch';
 import { Text } from '@/components/text';
 import { ThemeProvider } from '@/components/theme/theme-provider';
 import { Touchable } from '@/components/touchable';
+import { formatRatio } from '@/domain/advice/measures';
 import { describeColor } from '@/domain/color/describe-color';
 import { WATER_STEPS } from '@/domain/mixing/mix-settings';
 import { listPaintEffects } from '@/domain/paint-effects';
 import type { ChartCell } from '@/domain/palette-analysis/mixing-chart';
+import { RatioBar } from '../../shared/ratio-bar';
 import { MAX_LABEL_SCALE } from './chart-layout';
 
 const MIN_CELL_SIZE = 44;
@@ -81,10 +83,9 @@ export function WaterHeader({ waters }: { waters: readonly number[] }): ReactEle
 function RatioLabel({ cell: { paintA, paintB, ratioA } }: { cell: ChartCell }): ReactElement {
   return (
     <View aria-hidden className="w-[46px] gap-1">
-      <AxisLabel text={`${ratioA}:${100 - ratioA}`} />
-      <View className="mx-1.5 h-1 flex-row gap-px overflow-hidden rounded-full">
-        <View style={{ flex: ratioA, backgroundColor: paintA.hex }} />
-        <View style={{ flex: 100 - ratioA, backgroundColor: paintB.hex }} />
+      <AxisLabel text={formatRatio(ratioA)} />
+      <View className="px-1">
+        <RatioBar paintAHex={paintA.hex} paintBHex={paintB.hex} ratioA={ratioA} />
       </View>
     </View>
   );

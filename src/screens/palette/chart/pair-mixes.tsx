@@ -7,6 +7,8 @@ import { PaperCard, TouchableCard } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { LargeWash } from '@/components/swatch/large-wash';
 import { Text } from '@/components/text';
+import { getEffectCaution } from '@/domain/advice/cautions';
+import { formatSetting } from '@/domain/advice/measures';
 import { describeColor } from '@/domain/color/describe-color';
 import type { Paint } from '@/domain/paint';
 import { listPaintEffects } from '@/domain/paint-effects';
@@ -49,7 +51,7 @@ function PairBlend({ rows }: { rows: ChartCell[][] }): ReactElement {
 }
 
 function NeutralMixCard({ cell }: { cell: ChartCell }): ReactElement {
-  const setting = `${cell.ratioA}:${100 - cell.ratioA} with ${cell.water}% water`;
+  const setting = formatSetting(cell);
   return (
     <TouchableCard
       label={`This pair makes a grey. Most neutral at ${setting}`}
@@ -73,6 +75,7 @@ function NeutralMixCard({ cell }: { cell: ChartCell }): ReactElement {
 export function PairMixes({ paintA, paintB }: { paintA: Paint; paintB: Paint }): ReactElement {
   const model = useMixingModel();
   const waters = selectWaters(useWindowDimensions().width);
+  const caution = getEffectCaution(listPaintEffects([paintA, paintB]));
   const { rows, mostNeutralCell } = useMemo(() => {
     const grid = computePairGrid(paintA, paintB, model);
     // Starts from the most of paint A, as the blend does.
@@ -84,12 +87,14 @@ export function PairMixes({ paintA, paintB }: { paintA: Paint; paintB: Paint }):
       <View className="gap-2 pb-3">
         <PairBlend rows={rows} />
         {mostNeutralCell && <NeutralMixCard cell={mostNeutralCell} />}
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 pt-1">
-          <Text variant="caption" tone="muted" className="shrink">
-            Tap a mix to open it in the editor.
-          </Text>
-          {listPaintEffects([paintA, paintB]).length > 0 && <Badge text="approximate" />}
-        </View>
+        {caution && (
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
+            <Badge text="approximate" />
+            <Text variant="caption" tone="muted" className="shrink">
+              {caution}
+            </Text>
+          </View>
+        )}
       </View>
       <View>
         <WaterHeader waters={waters} />

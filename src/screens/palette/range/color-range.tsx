@@ -9,7 +9,7 @@ import type { PaintAddition } from '@/domain/palette-analysis/color-range';
 import { findBandWithLargestGain } from '@/domain/palette-analysis/range-gain';
 import type { ValueBand } from '@/domain/palette-analysis/value-band';
 import { useColorRange } from '@/hooks/use-palette-analysis';
-import { TaskError } from '../../shared/task-fallback';
+import { TaskError } from '../../shared/task-states';
 import { TooFewPaints } from '../../shared/too-few-paints';
 import { AdditionsSection, PreviewActions } from './additions-section';
 import { CoverageSummary } from './coverage-summary';

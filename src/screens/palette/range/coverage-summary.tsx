@@ -4,6 +4,7 @@ import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
 import { GOOD_MATCH_PCT } from '@/domain/mixing/match';
 import type { MixableRange, PaintAddition } from '@/domain/palette-analysis/color-range';
+import { MatchFigure } from '../../shared/match-figure';
 
 interface CoverageSummaryProps {
   /** Null while the range is being measured. */
@@ -32,10 +33,7 @@ export function CoverageSummary({ range, progress, preview }: CoverageSummaryPro
       aria-live="polite"
       className="flex-row flex-wrap items-center gap-x-3 px-1"
     >
-      <Text variant="display" tabular>
-        {coveragePct}
-        <Text variant="figure">%</Text>
-      </Text>
+      <MatchFigure matchPct={coveragePct} variant="display" />
       <View className="grow basis-36">
         <Text variant="labelStrong">of everyday colours</Text>
         <Text variant="caption" tone="muted">

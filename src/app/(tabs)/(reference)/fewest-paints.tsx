@@ -1,0 +1,1 @@
+export { FewestPaintsScreen as default } from '@/screens/fewest-paints/fewest-paints-screen';
