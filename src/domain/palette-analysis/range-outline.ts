@@ -8,6 +8,7 @@ import type { ValueBand } from './value-band';
 
 /** A mix this near the neutral axis reads as gray, so the region is drawn up to the center. */
 const MAX_CENTER_CHROMA = 5;
+const SLIVER_RADIUS = 3;
 
 /** A position on the wheel: CIELAB hue in degrees, and chroma. */
 export interface WheelPoint {
@@ -48,8 +49,24 @@ function extendEdge(edge: WheelPoint[]): WheelPoint[] {
   ];
 }
 
+/**
+ * Flattens peaks up to 2 × SLIVER_RADIUS sectors wide. Near the center a sector is narrower than the
+ * spacing of the sampled mixes, so it can miss them and would be drawn as a sliver.
+ */
+function removeSlivers(minChromas: number[]): number[] {
+  const listNeighbors = (chromas: number[], sector: number): number[] =>
+    Array.from(
+      { length: 2 * SLIVER_RADIUS + 1 },
+      (_, offset) => chromas[(sector + offset - SLIVER_RADIUS + SECTOR_COUNT) % SECTOR_COUNT],
+    );
+  const eroded = minChromas.map((_, sector) => Math.min(...listNeighbors(minChromas, sector)));
+  return eroded.map((_, sector) => Math.max(...listNeighbors(eroded, sector)));
+}
+
 function traceOutline({ minChromas, maxChromas }: SectorExtents): Outline {
-  const innerChromas = minChromas.map((chroma) => (chroma <= MAX_CENTER_CHROMA ? 0 : chroma));
+  const innerChromas = removeSlivers(minChromas).map((chroma) =>
+    chroma <= MAX_CENTER_CHROMA ? 0 : chroma,
+  );
   const emptySector = minChromas.indexOf(Infinity);
   if (emptySector !== -1) {
     return listSectorRuns(minChromas, emptySector).map((run) => [

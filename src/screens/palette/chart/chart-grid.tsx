@@ -6,7 +6,12 @@ import { useMeasuredSize } from '@/components/use-measured-size';
 import type { ChartCell } from '@/domain/palette-analysis/mixing-chart';
 import { ChartCanvas } from './chart-canvas';
 import { ColumnLabels, RowLabels } from './chart-labels';
-import { CARD_INSET, computeChartLayout, type ChartLayout } from './chart-layout';
+import {
+  CARD_INSET,
+  computeChartLayout,
+  computeFullHeight,
+  type ChartLayout,
+} from './chart-layout';
 import { useChartGestures } from './use-chart-gestures';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate', label: 'Show as a list' }];
@@ -55,7 +60,11 @@ export function ChartGrid(props: ChartGridProps): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
   const { fontScale } = useWindowDimensions();
   return (
-    <View className="mx-5 flex-1" onLayout={handleLayout}>
+    <View
+      className="mx-5 flex-1"
+      style={size && { maxHeight: computeFullHeight(props.rows.length, size.width, fontScale) }}
+      onLayout={handleLayout}
+    >
       {size && (
         <PaperCard className="absolute w-full items-center">
           <ScrollingChart

@@ -51,6 +51,16 @@ export function computeChartLayout(
   };
 }
 
+/** Returns the height of the card when every row is in view. */
+export function computeFullHeight(paintCount: number, width: number, fontScale: number): number {
+  const { labelSize, viewport } = computeChartLayout(
+    paintCount,
+    { width, height: Infinity },
+    fontScale,
+  );
+  return labelSize + viewport.height + 2 * CARD_INSET;
+}
+
 /** `x` and `y` are points from the first cell's top left corner. */
 export function findCellPosition(
   { paintCount, cellSize }: ChartLayout,

@@ -15,7 +15,12 @@ export function PaintPairScreen(): ReactElement {
 
   if (paintsQuery.data && !(paintA && paintB)) return <NotFoundScreen subject="paint" />;
   return (
-    <Screen title="Ratio and water" subtitle="Tap a mix to open it in the editor" onBack={navigateBack} scrolls={false}>
+    <Screen
+      title="Ratio and water"
+      subtitle="Tap a mix to open it in the editor"
+      onBack={navigateBack}
+      scrolls={false}
+    >
       {paintA && paintB ? (
         <PairMixes paintA={paintA} paintB={paintB} />
       ) : (

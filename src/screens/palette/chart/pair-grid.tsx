@@ -45,7 +45,7 @@ export function PairCellSwatch({ cell, isMarked }: PairCellSwatchProps): ReactEl
       <WashSwatch
         hexes={[cell.hex]}
         effects={listPaintEffects([cell.paintA, cell.paintB])}
-        className="flex-1"
+        className="-m-px flex-1"
       />
       {isMarked && (
         <ThemeProvider

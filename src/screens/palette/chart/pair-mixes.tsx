@@ -10,6 +10,7 @@ import { Text } from '@/components/text';
 import { getEffectCaution } from '@/domain/advice/cautions';
 import { formatSetting } from '@/domain/advice/measures';
 import { describeColor } from '@/domain/color/describe-color';
+import { predictMix } from '@/domain/mixing/predict-mix';
 import type { Paint } from '@/domain/paint';
 import { listPaintEffects } from '@/domain/paint-effects';
 import { computePairGrid, type ChartCell } from '@/domain/palette-analysis/mixing-chart';
@@ -17,8 +18,14 @@ import { useMixingModel } from '@/hooks/use-settings';
 import { getEditorHref } from '../../routes';
 import { PairCellSwatch, RatioRows, selectWaters, WaterHeader } from './pair-grid';
 
+const BLEND_RATIOS = [100, 95, 85, 72, 57, 43, 28, 15, 5, 0];
 const BLEND_WATER = 20;
 const WATER_HEADER_INDEXES = [1];
+
+interface PairProps {
+  paintA: Paint;
+  paintB: Paint;
+}
 
 function openEditor({ paintA, paintB, ratioA, water, hex }: ChartCell): void {
   router.push(
@@ -26,10 +33,12 @@ function openEditor({ paintA, paintB, ratioA, water, hex }: ChartCell): void {
   );
 }
 
-/** One wash that runs from the first row's mix to the last row's. */
-function PairBlend({ rows }: { rows: ChartCell[][] }): ReactElement {
-  const { paintA, paintB } = rows[0][0];
-  const hexes = rows.flat().flatMap(({ water, hex }) => (water === BLEND_WATER ? hex : []));
+/** One wash that runs from paint A alone, through their mixes, to paint B alone. */
+function PairBlend({ paintA, paintB }: PairProps): ReactElement {
+  const model = useMixingModel();
+  const hexes = BLEND_RATIOS.map((ratioA) =>
+    predictMix({ paintA, paintB, ratioA, water: BLEND_WATER }, model),
+  );
   return (
     <PaperCard className="gap-1 p-2">
       <LargeWash
@@ -72,7 +81,7 @@ function NeutralMixCard({ cell }: { cell: ChartCell }): ReactElement {
   );
 }
 
-export function PairMixes({ paintA, paintB }: { paintA: Paint; paintB: Paint }): ReactElement {
+export function PairMixes({ paintA, paintB }: PairProps): ReactElement {
   const model = useMixingModel();
   const waters = selectWaters(useWindowDimensions().width);
   const caution = getEffectCaution(listPaintEffects([paintA, paintB]));
@@ -85,7 +94,7 @@ export function PairMixes({ paintA, paintB }: { paintA: Paint; paintB: Paint }):
   return (
     <ScrollView stickyHeaderIndices={WATER_HEADER_INDEXES} contentContainerClassName="px-5 pb-6">
       <View className="gap-2 pb-3">
-        <PairBlend rows={rows} />
+        <PairBlend paintA={paintA} paintB={paintB} />
         {mostNeutralCell && <NeutralMixCard cell={mostNeutralCell} />}
         {caution && (
           <View className="flex-row flex-wrap items-center gap-x-1.5">

@@ -60,6 +60,11 @@ export function PreviewActions({ palette, paint, onClose }: PreviewActionsProps)
   );
 }
 
+function describeGain(gainPct: number): string {
+  if (gainPct === 0) return 'up less than a point';
+  return gainPct === 1 ? 'up 1 point' : `up ${gainPct} points`;
+}
+
 interface AdditionsSectionProps {
   palette: Palette;
   range: ColorRange;
@@ -86,25 +91,29 @@ export function AdditionsSection({
       </View>
       {range.additions.map((addition) => {
         const { paint, coveragePct } = addition;
-        const gainPct = coveragePct - range.coveragePct;
         return (
           <Card key={paint.id} className="flex-row items-center gap-1 pr-2">
             <Touchable
               label={`Preview ${paint.name}, which would reach ${coveragePct}%`}
               onPress={() => onPreview(addition)}
-              className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1 p-2"
+              className="flex-1 flex-row items-center gap-3 p-2"
             >
-              <PaintSwatch paint={paint} shape="square" className="h-14 w-14" />
-              <View className="grow basis-20">
-                <Text variant="label">{paint.name}</Text>
+              <PaintSwatch paint={paint} shape="square" className="h-16 w-16" />
+              <View className="flex-1">
+                <Text variant="labelStrong">{paint.name}</Text>
                 <Text variant="caption" tone="muted">
                   {[paint.brand, paint.pigments.join(' ')].filter(Boolean).join(' · ')}
                 </Text>
+                <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+                  <Text variant="heading" tabular>
+                    {coveragePct}
+                    <Text variant="captionMedium">%</Text>
+                  </Text>
+                  <Text variant="caption" tone="muted">
+                    {describeGain(coveragePct - range.coveragePct)}
+                  </Text>
+                </View>
               </View>
-              <Text variant="figure" tabular>
-                {gainPct > 0 ? `+${gainPct}` : '<1'}
-                <Text variant="captionMedium">%</Text>
-              </Text>
             </Touchable>
             <IconButton
               outlined

@@ -22,20 +22,20 @@ export function CoverageSummary({ range, progress, preview }: CoverageSummaryPro
     );
   }
   const { coveragePct } = preview ?? range;
-  const detail = preview
-    ? `with ${preview.paint.name}, up from ${range.coveragePct}%`
-    : `mix to a match of ${GOOD_MATCH_PCT}% or better`;
+  const [title, detail] = preview
+    ? [`with ${preview.paint.name}`, `up from ${range.coveragePct}% without it`]
+    : ['of everyday colours', `mix to a match of ${GOOD_MATCH_PCT}% or better`];
   return (
     <View
       accessible
       role="summary"
-      aria-label={`${coveragePct}% of everyday colours ${detail}`}
+      aria-label={`${coveragePct}% ${title}, ${detail}`}
       aria-live="polite"
       className="flex-row flex-wrap items-center gap-x-3 px-1"
     >
       <MatchFigure matchPct={coveragePct} variant="display" />
       <View className="grow basis-36">
-        <Text variant="labelStrong">of everyday colours</Text>
+        <Text variant="labelStrong">{title}</Text>
         <Text variant="caption" tone="muted">
           {detail}
         </Text>

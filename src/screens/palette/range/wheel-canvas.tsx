@@ -1,4 +1,5 @@
 import {
+  BlurMask,
   Canvas,
   Circle,
   DashPathEffect,
@@ -20,6 +21,7 @@ import {
 import { THEME_COLORS } from '@/components/theme/theme-colors';
 import type { Outline } from '@/domain/palette-analysis/range-outline';
 import type { ValueBand } from '@/domain/palette-analysis/value-band';
+import { createDabPixels } from './hue-ring';
 import { createWheelPixels } from './wheel-colors';
 import { createOutlinePath } from './wheel-geometry';
 import { BACKDROP_SKSL, REGION_SKSL } from './wheel-shaders';
@@ -28,7 +30,9 @@ const { ink, paper } = THEME_COLORS.light;
 const LINEAR_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.None };
 const GUIDE_RADIUS_FRACTIONS = [1 / 3, 2 / 3, 1];
 const SPOKE_COUNT = 12;
-const EDGE_DENSITY = 0.55;
+/** Pigment leaves the body of a wash and collects at its edge as it dries. */
+const BODY_DENSITY = -0.12;
+const EDGE_DENSITY = 0.3;
 const PREVIEW_DASHES = [5, 4];
 
 /** Pencil rings and spokes. */
@@ -68,6 +72,7 @@ export const WheelCanvas = memo(function WheelCanvas({
   const backdropShader = useRuntimeShader(BACKDROP_SKSL);
   const regionShader = useRuntimeShader(REGION_SKSL);
   const image = useLookupImage(useMemo(() => createWheelPixels(band), [band]));
+  const dabImage = useLookupImage(useMemo(() => createDabPixels(), []));
   const uniforms = { paper: PAPER_UNIFORM, radius };
   const palettePath = createOutlinePath(outline, radius);
   const paintedPath = previewOutline ? createOutlinePath(previewOutline, radius) : palettePath;
@@ -85,17 +90,24 @@ export const WheelCanvas = memo(function WheelCanvas({
         <Fill>
           <Shader source={backdropShader} uniforms={uniforms}>
             {colors}
+            <ImageShader image={dabImage} sampling={LINEAR_SAMPLING} tx="clamp" ty="clamp" />
           </Shader>
         </Fill>
         <Guides radius={radius} />
         {paintedPath !== '' && (
           <>
             <Path path={paintedPath} fillType="evenOdd">
-              {renderWash(0)}
+              {renderWash(BODY_DENSITY)}
             </Path>
-            <Path path={paintedPath} style="stroke" strokeWidth={1.6} strokeJoin="round">
+            <Group clip={paintedPath}>
+              <Path path={paintedPath} style="stroke" strokeWidth={7} strokeJoin="round">
+                {renderWash(EDGE_DENSITY)}
+                <BlurMask blur={3} />
+              </Path>
+            </Group>
+            <Path path={paintedPath} style="stroke" strokeWidth={1.2} strokeJoin="round">
               {renderWash(EDGE_DENSITY)}
-              <DiscretePathEffect length={4} deviation={0.5} seed={0} />
+              <DiscretePathEffect length={3} deviation={0.55} seed={0} />
             </Path>
           </>
         )}

@@ -16,8 +16,8 @@ const FULL_TILT_CHROMA = 70;
  */
 const BAND_PLANES: Record<ValueBand, { lightness: number; tilt: number; maxChroma: number }> = {
   light: { lightness: 79, tilt: 10, maxChroma: 88 },
-  middle: { lightness: 56, tilt: 12, maxChroma: 76 },
-  dark: { lightness: 32, tilt: 8, maxChroma: 56 },
+  middle: { lightness: 60, tilt: 8, maxChroma: 70 },
+  dark: { lightness: 35, tilt: 6, maxChroma: 56 },
 };
 
 function computeWheelHex({ hue, chroma }: WheelPoint, band: ValueBand): string {

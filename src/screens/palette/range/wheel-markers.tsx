@@ -2,18 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/text';
 import type { PlottedPaint } from '@/domain/palette-analysis/plot-paint';
-import { convertHueToAngle, projectToDisc } from './wheel-geometry';
-
-const HUE_LABELS = [
-  { name: 'Yellow', hue: 95 },
-  { name: 'Orange', hue: 62 },
-  { name: 'Red', hue: 30 },
-  { name: 'Magenta', hue: 350 },
-  { name: 'Violet', hue: 312 },
-  { name: 'Blue', hue: 268 },
-  { name: 'Turquoise', hue: 200 },
-  { name: 'Green', hue: 145 },
-];
+import { listHueAnchors } from './hue-ring';
+import { projectToDisc } from './wheel-geometry';
 
 /** The ring outside the canvas's dabs that holds the hue names. */
 export const HUE_LABEL_HEIGHT = 18;
@@ -22,8 +12,7 @@ export const HUE_LABEL_HEIGHT = 18;
 export function HueLabels(): ReactElement {
   return (
     <>
-      {HUE_LABELS.map(({ name, hue }) => {
-        const angle = convertHueToAngle(hue);
+      {listHueAnchors().map(({ name, angle }) => {
         const isLowerHalf = angle > 90 && angle < 270;
         return (
           <View
