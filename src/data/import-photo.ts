@@ -1,7 +1,7 @@
 import { PhotoImportError } from '@/domain/photo/photo-import';
-import { PHOTO_DIRECTORY } from '@/services/photo-store';
 
 import { getTimestamp, runTransaction, type Library } from './library';
+import { getPhotoPath } from './photo-path';
 import { pickPhoto } from './pick-photo';
 import { updateSettings } from './settings';
 
@@ -15,7 +15,7 @@ export async function importPhoto(library: Library, onPicked?: () => void): Prom
   if (!photo) return null;
 
   const id = library.services.createId();
-  const fileUri = `${PHOTO_DIRECTORY}/${id}.jpg`;
+  const fileUri = getPhotoPath(id);
   const { width, height } = photo.raster;
   try {
     // The file goes first, so that a row never refers to a file that was not written.

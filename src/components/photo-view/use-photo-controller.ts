@@ -71,7 +71,7 @@ function usePhotoLayout({ width, height }: Size): Pick<PhotoController, 'layout'
     (viewWidth * height) / width,
     windowSize.height * MAX_WINDOW_HEIGHT_SHARE,
   );
-  const viewHeight = Math.floor(Math.max(MIN_VIEW_HEIGHT, fittedHeight));
+  const viewHeight = Math.ceil(Math.max(MIN_VIEW_HEIGHT, fittedHeight));
   const layout = useMemo(
     () => ({ photoSize: { width, height }, viewSize: { width: viewWidth, height: viewHeight } }),
     [width, height, viewWidth, viewHeight],

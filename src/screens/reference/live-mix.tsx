@@ -43,7 +43,7 @@ export function LiveMix({ focus, raster, gains, index }: LiveMixProps): ReactEle
       role="status"
       className="pointer-events-none absolute inset-x-0 -top-14 bg-background px-2"
     >
-      <Card className="min-h-[52px] justify-center px-2 py-1">
+      <Card className="min-h-[52px] justify-center px-2 py-0.5">
         <MixSummary targetHex={targetHex} mix={findBestMixWithPaints(index, targetHex)} />
       </Card>
     </View>

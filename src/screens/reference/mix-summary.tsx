@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import { ColorDot } from '@/components/swatch/color-dot';
 import { MatchSwatch } from '@/components/swatch/match-swatch';
 import { Text } from '@/components/text';
+import { formatSetting } from '@/domain/advice/measures';
 import { describeColor } from '@/domain/color/describe-color';
 import { listPaintEffects } from '@/domain/paint-effects';
 
+import { MatchFigure } from '../shared/match-figure';
 import type { BestMix } from './best-mix';
 
 interface MixSummaryProps {
@@ -46,11 +48,9 @@ export function MixSummary({ targetHex, mix }: MixSummaryProps): ReactElement {
         ))}
       </View>
       <View className="ml-auto items-end">
-        <Text variant="heading" tabular>
-          {mix.matchPct}%
-        </Text>
+        <MatchFigure matchPct={mix.matchPct} />
         <Text variant="micro" tone="muted" tabular>
-          {mix.ratioA}:{100 - mix.ratioA} · {mix.water}% water
+          {formatSetting(mix)}
         </Text>
       </View>
     </View>
