@@ -1,4 +1,4 @@
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AppProviders } from '@/startup/app-providers';
 import { createFakeServices, type FakeServices } from './fakes/create-fake-services';
 
@@ -30,7 +30,8 @@ export async function restartApp(services: FakeServices, url?: string) {
 }
 
 export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
 }
 
 export function openTab(name: string) {

@@ -60,11 +60,7 @@ export function WashLayers({
         />
       )}
       {renderTexture(textures.grain, grainOpacity)}
-      {hasSheen(effects) &&
-        renderTexture(
-          SHEEN_TEXTURE,
-          hexes.length === 1 ? grainOpacity * EVEN_WASH_SHEEN_OPACITY : 1,
-        )}
+      {sheenOpacity > 0 && renderTexture(SHEEN_TEXTURE, sheenOpacity)}
       {renderTexture(textures.outline, 1)}
     </>
   );
