@@ -16,7 +16,7 @@ export const HUE_FAMILIES = [
 ] as const;
 export type HueFamily = (typeof HUE_FAMILIES)[number];
 
-type ClassifiablePaint = Pick<Paint, 'hex' | 'pigments' | 'specialType'>;
+type ClassifiablePaint = Pick<Paint, 'hex' | 'pigments'>;
 
 /** The CIELAB hue angle, in degrees, between green and yellow. The wheel starts here. */
 const WHEEL_START_HUE = 108;
@@ -80,7 +80,7 @@ function getPositionInFamily(hex: string, family: HueFamily): number {
 }
 
 /** Sorts by hue family and then round the wheel. Shimmering paints end their family. */
-export function sortByColorWheel<T extends ClassifiablePaint>(paints: readonly T[]): T[] {
+export function sortByColorWheel(paints: readonly Paint[]): Paint[] {
   return paints
     .map((paint) => {
       const family = getHueFamily(paint);
