@@ -60,9 +60,12 @@ export function convertLinearToByte(linear: number): number {
   return linear < ROUNDING_THRESHOLDS[byte] ? byte : byte + 1;
 }
 
-export function convertLinearToPackedRgb(red: number, green: number, blue: number): PackedRgb {
+/** Rounds the color at `linearRgb[3 * index]` onward to bytes. */
+export function readPackedRgb(linearRgb: ArrayLike<number>, index: number): PackedRgb {
   return (
-    (convertLinearToByte(red) << 16) | (convertLinearToByte(green) << 8) | convertLinearToByte(blue)
+    (convertLinearToByte(linearRgb[3 * index]) << 16) |
+    (convertLinearToByte(linearRgb[3 * index + 1]) << 8) |
+    convertLinearToByte(linearRgb[3 * index + 2])
   );
 }
 
@@ -71,6 +74,6 @@ export function convertHexToLinearRgb(hex: string): Rgb {
   return [LINEAR_BY_BYTE[red], LINEAR_BY_BYTE[green], LINEAR_BY_BYTE[blue]];
 }
 
-export function convertLinearRgbToHex([red, green, blue]: Rgb): string {
-  return convertPackedRgbToHex(convertLinearToPackedRgb(red, green, blue));
+export function convertLinearRgbToHex(linearRgb: Rgb): string {
+  return convertPackedRgbToHex(readPackedRgb(linearRgb, 0));
 }

@@ -3,7 +3,7 @@ import type { Paint } from '../paint';
 import { mapInSteps, runTask, scaleProgress, type Task } from '../task';
 import { getMaxDeltaE } from './match';
 import type { MixTaskOptions } from './mix-index';
-import type { MixingModel, PreparedPaint } from './mixing-model';
+import type { MixingModel, MixingModelId, PreparedPaint } from './mixing-model';
 import { getPreparedPaint } from './prepared-paint-cache';
 import { ColorRanking, findNearestInList } from './search/color-ranking';
 import {
@@ -12,12 +12,15 @@ import {
   createSuggestion,
   SETTING_COUNT,
 } from './search/pair-colors';
-import { findNearestWash, searchPair, type NearestWash } from './search/search-pair';
+import { sampleRatio, searchPair, type RatioSample } from './search/search-pair';
 import { spectralModel } from './spectral-model';
 import type { Suggestion } from './suggestion';
 
 const MAX_IMPROVEMENT_COUNT = 3;
 const MIN_GAIN_PCT = 5;
+
+/** Tuned against the exhaustive search. The RGB model's mixes change more abruptly with the ratio. */
+const BEND_FACTORS: Record<MixingModelId, number> = { spectral: 3, rgb: 5.5 };
 
 export interface ImprovementQuery {
   palettePaints: readonly Paint[];
@@ -29,12 +32,20 @@ export interface ImprovementQuery {
 /** A paint on its own: one end of the ratio range of each of its pairs. */
 interface RatioEnd {
   preparedPaint: PreparedPaint;
-  wash: NearestWash;
+  sample: RatioSample;
 }
 
 export function excludePaints(paints: readonly Paint[], excluded: readonly Paint[]): Paint[] {
   const excludedIds = new Set(excluded.map((paint) => paint.id));
   return paints.filter((paint) => !excludedIds.has(paint.id));
+}
+
+/**
+ * With few partners, no other pair makes up for a setting that the search skips, and there is time
+ * to skip fewer.
+ */
+function computeBendAllowance(model: MixingModel, partnerCount: number): number {
+  return BEND_FACTORS[model.id] / Math.sqrt(partnerCount);
 }
 
 function createRatioEnd(
@@ -46,7 +57,7 @@ function createRatioEnd(
   const preparedPaint = getPreparedPaint(paint, model);
   const query = { model, paintA: preparedPaint, paintB: preparedPaint, targetLab };
   const { colorIndex } = findNearestInList(computeSinglePaintColors(paint, model), targetLab);
-  return { preparedPaint, wash: findNearestWash(query, ratioA, colorIndex) };
+  return { preparedPaint, sample: sampleRatio(query, ratioA, colorIndex) };
 }
 
 function* findImprovementsInSteps(
@@ -71,20 +82,22 @@ function* findImprovementsInSteps(
   // The paints nearest the target go first, since their matches let the search skip the most.
   const searchOrder = candidates
     .map((_, index) => index)
-    .sort((first, second) => candidates[first].wash.deltaE - candidates[second].wash.deltaE);
+    .sort((first, second) => candidates[first].sample.nearestWash.deltaE - candidates[second].sample.nearestWash.deltaE);
   const ranking = new ColorRanking(candidates.length, {
     maxCount: MAX_IMPROVEMENT_COUNT,
     maxDeltaE,
   });
+  const bendAllowance = computeBendAllowance(model, partners.length);
   for (const [position, candidateIndex] of searchOrder.entries()) {
     const candidate = candidates[candidateIndex];
     for (let partnerIndex = 0; partnerIndex < partners.length; partnerIndex++) {
       const partner = partners[partnerIndex];
       const match = searchPair(
         { model, paintA: candidate.preparedPaint, paintB: partner.preparedPaint, targetLab },
-        partner.wash,
-        candidate.wash,
+        partner.sample,
+        candidate.sample,
         Math.min(ranking.maxDeltaE, ranking.deltaEByGroup[candidateIndex]),
+ bendAllowance,
       );
       if (match) {
         const pairIndex = candidateIndex * partners.length + partnerIndex;

@@ -10,6 +10,8 @@ import { findBestSubset } from './optimize-subset';
 
 const MAX_SUBSET_SIZE = 6;
 const MAX_LOSS_PCT = 5;
+/** When ranking sets of six, a sample that falls further than this counts as lost altogether. */
+const MAX_RANKED_LOSS_PCT = 25;
 
 export interface SampleRecipe {
   targetHex: string;
@@ -41,7 +43,7 @@ function* findBestSix(
   sampleHexes: readonly string[],
   paletteMixes: Suggestion[],
 ): Task<number[]> {
-  const table = yield* scaleProgress(buildLossTable(index, sampleHexes, Infinity), 0, 0.8);
+  const table = yield* scaleProgress(buildLossTable(index, sampleHexes, MAX_RANKED_LOSS_PCT), 0, 0.8);
   const paintIds = index.paints.map((paint) => paint.id);
   const starts = paletteMixes.map((mix) => [
     paintIds.indexOf(mix.paintAId),

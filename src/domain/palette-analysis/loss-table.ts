@@ -5,10 +5,13 @@ import { getPairIndex, type MixIndex } from '../mixing/mix-index';
 import { searchColorGridInSteps } from '../mixing/search/search-color-grid';
 import { mapWithTasks, type Task } from '../task';
 
+/** Costs more than all other samples' admitted losses together, so no subset trades it for them. */
+const TOTAL_LOSS = 100;
+
 /** For each sample, how many points each pair's best match is below the whole palette's. */
 export interface LossTable {
   paintCount: number;
-  /** Indexed by sample, then by `getPairIndex`. A loss above the table's limit is Infinity. */
+  /** Indexed by sample, then by `getPairIndex`. A loss above the table's limit is `TOTAL_LOSS`. */
   lossesBySample: Float64Array[];
 }
 
@@ -17,7 +20,7 @@ function* measureLosses(index: MixIndex, targetHex: string, maxLoss: number): Ta
   const paletteMatchPct = findBestMix(index, targetHex)?.matchPct ?? 0;
   const maxDeltaE = getMaxDeltaE(paletteMatchPct - maxLoss);
   const matches = yield* searchColorGridInSteps(grid, convertHexToLab(targetHex), { maxDeltaE });
-  const losses = new Float64Array(index.pairs.length).fill(Infinity);
+  const losses = new Float64Array(index.pairs.length).fill(TOTAL_LOSS);
   for (const { colorIndex, deltaE } of matches) {
     losses[Math.floor(colorIndex / grid.groupSize)] =
       paletteMatchPct - convertDeltaEToMatchPct(deltaE);
@@ -75,7 +78,7 @@ export function listAdmittedPairs(
   for (let indexA = 0; indexA < paintCount; indexA++) {
     for (let indexB = indexA + 1; indexB < paintCount; indexB++) {
       const loss = losses[pairIndex++];
-      if (loss < Infinity) entries.push({ pair: [indexA, indexB], loss });
+      if (loss < TOTAL_LOSS) entries.push({ pair: [indexA, indexB], loss });
     }
   }
   return entries.sort((first, second) => first.loss - second.loss).map((entry) => entry.pair);

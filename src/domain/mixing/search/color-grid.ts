@@ -6,15 +6,15 @@ import { createChromaticRegion, type ChromaticRegion } from './delta-e-bounds';
 /** The grid covers the sRGB gamut: L from 0 to 100, a from −87 to 99 and b from −108 to 95. */
 const MIN_A = -88;
 const MIN_B = -109;
-const COLUMN_WIDTH = 2.5;
-const A_BIN_COUNT = 75;
-const B_BIN_COUNT = 82;
+const COLUMN_WIDTH = 3.25;
+const A_BIN_COUNT = 58;
+const B_BIN_COUNT = 63;
 const COLUMN_COUNT = A_BIN_COUNT * B_BIN_COUNT;
 export const LAYER_HEIGHT = 2;
 const LAYER_COUNT = 51;
 
 /** The smallest power of two that spans the a and b bins. */
-const ROOT_BIN_SPAN = 128;
+const ROOT_BIN_SPAN = 64;
 /** Subtrees up to this span are built in one step of a task. */
 const STEP_BIN_SPAN = 8;
 const COLORS_PER_STEP = 2000;

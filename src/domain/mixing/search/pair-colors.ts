@@ -1,8 +1,8 @@
-import { convertLinearToPackedRgb, convertPackedRgbToHex } from '../../color/srgb';
+import { convertPackedRgbToHex, readPackedRgb } from '../../color/srgb';
 import type { Paint } from '../../paint';
 import { convertDeltaEToMatchPct } from '../match';
 import { RATIO_STEPS, WATER_STEPS } from '../mix-settings';
-import type { MixingModel, PreparedPaint } from '../mixing-model';
+import type { MixingModel } from '../mixing-model';
 import { getPreparedPaint } from '../prepared-paint-cache';
 import type { Suggestion } from '../suggestion';
 import type { ColorMatch } from './color-ranking';
@@ -18,27 +18,6 @@ export const SETTING_COUNT = RATIO_STEPS.length * WATER_COUNT;
 
 const scratchLinearRgb = new Float64Array(3 * WATER_COUNT);
 
-/** Writes one ratio's packed color at each of `waters` to `colors`, from `offset`. */
-export function writeWashColors(
-  model: MixingModel,
-  paintA: PreparedPaint,
-  paintB: PreparedPaint,
-  ratioA: number,
-  waters: readonly number[],
-  colors: Int32Array,
-  offset: number,
-): void {
-  const linearRgb = scratchLinearRgb;
-  model.mixWashes(paintA, paintB, ratioA, waters, linearRgb);
-  for (let index = 0, count = waters.length; index < count; index++) {
-    colors[offset + index] = convertLinearToPackedRgb(
-      linearRgb[3 * index],
-      linearRgb[3 * index + 1],
-      linearRgb[3 * index + 2],
-    );
-  }
-}
-
 /** Returns the packed color of each of `ratios` at each of `waters`: by default, every setting. */
 export function computePairColors(
   { paintA, paintB }: PaintPair,
@@ -49,16 +28,12 @@ export function computePairColors(
   const preparedA = getPreparedPaint(paintA, model);
   const preparedB = getPreparedPaint(paintB, model);
   const colors = new Int32Array(ratios.length * waters.length);
-  for (let index = 0; index < ratios.length; index++) {
-    writeWashColors(
-      model,
-      preparedA,
-      preparedB,
-      ratios[index],
-      waters,
-      colors,
-      index * waters.length,
-    );
+  let colorIndex = 0;
+  for (let ratioIndex = 0; ratioIndex < ratios.length; ratioIndex++) {
+    model.mixWashes(preparedA, preparedB, ratios[ratioIndex], waters, scratchLinearRgb);
+    for (let waterIndex = 0, count = waters.length; waterIndex < count; waterIndex++) {
+      colors[colorIndex++] = readPackedRgb(scratchLinearRgb, waterIndex);
+    }
   }
   return colors;
 }

@@ -50,10 +50,10 @@ function enqueueNode({ target, ranking, queue }: Search, node: GridNode): void {
   queue[index] = { node, chromaticBound, bound };
 }
 
-function scanCell({ grid, target, ranking }: Search, cell: number, bound: number): void {
+function scanCell({ grid, target, ranking }: Search, firstColor: number, bound: number): void {
   const { colors, groupSize, nextColorByColor } = grid;
   const { deltaEByGroup } = ranking;
-  let colorIndex = grid.firstColorByCell[cell];
+  let colorIndex = firstColor;
   for (; colorIndex !== END_OF_LIST; colorIndex = nextColorByColor[colorIndex]) {
     const group = (colorIndex / groupSize) | 0;
     const groupDeltaE = deltaEByGroup[group];
@@ -76,9 +76,11 @@ function scanLayers(
     layer >= node.minLayer && layer <= node.maxLayer;
     layer += direction
   ) {
+    const firstColor = search.grid.firstColorByCell[node.firstCell + layer];
+    if (firstColor === END_OF_LIST) continue;
     const bound = chromaticBound + boundLayers(search.target, layer, layer);
     if (!canEnterRanking(search.ranking, bound)) return;
-    scanCell(search, node.firstCell + layer, bound);
+    scanCell(search, firstColor, bound);
   }
 }
 

@@ -4,27 +4,33 @@
  * The washes of one ratio form a path from the strong mix to the paper, and one point of that path
  * is nearest the target. As the ratio changes, that point traces a curve. The search bisects the
  * ratios, and skips a span when no curve of plausible length between its ends could come near
- * enough. "Plausible" is measured, not proven, so this search is approximate.
+ * enough. That length is measured, not proven, so this search is approximate.
  */
 import { computeDeltaE2000, type DeltaEVector } from '../../color/delta-e-2000';
 import { convertPackedRgbToLab, type Lab } from '../../color/lab';
+import { readPackedRgb } from '../../color/srgb';
 import { RATIO_RANGE, WATER_STEPS } from '../mix-settings';
 import type { MixingModel, PreparedPaint } from '../mixing-model';
 import type { ColorMatch } from './color-ranking';
-import { WATER_COUNT, writeWashColors } from './pair-colors';
+import { WATER_COUNT } from './pair-colors';
 
 const { sqrt } = Math;
 
-/** A curve is taken to be no longer than its chord times this factor, plus this ΔE. */
-const MAX_CURVE_STRETCH = 1.3;
-const MAX_CURVE_EXCESS = 1;
+/** The length, in ΔE, that rounding to a hex and to a water step can add to a curve. */
+const ROUNDING_ALLOWANCE = 1;
 
-/** The point of one ratio's dilution path that is nearest the target, relative to the target. */
-export interface NearestWash extends DeltaEVector {
-  ratioA: number;
-  /** The nearest water step, and its ΔE. The point itself lies between two steps. */
+/** One wash, as its difference from the target. */
+interface Wash extends DeltaEVector {
   waterIndex: number;
   deltaE: number;
+}
+
+export interface RatioSample {
+  ratioA: number;
+  strongestWash: Wash;
+  nearestWash: Wash;
+  /** The point of the dilution path that is nearest the target. It lies between two water steps. */
+  nearestPoint: DeltaEVector;
 }
 
 export interface PairQuery {
@@ -34,88 +40,98 @@ export interface PairQuery {
   targetLab: Lab;
 }
 
-const scratchColors = new Int32Array(WATER_COUNT);
+const scratchLinearRgb = new Float64Array(3 * WATER_COUNT);
 const scratchLab: Lab = [0, 0, 0];
 
-function measureWash(targetLab: Lab, ratioA: number, waterIndex: number): NearestWash {
-  const wash = { x: 0, y: 0, z: 0, ratioA, waterIndex, deltaE: 0 };
-  const lab = convertPackedRgbToLab(scratchColors[waterIndex], scratchLab);
+function measureWash(targetLab: Lab, waterIndex: number): Wash {
+  const wash = { x: 0, y: 0, z: 0, waterIndex, deltaE: 0 };
+  const color = readPackedRgb(scratchLinearRgb, waterIndex);
+  const lab = convertPackedRgbToLab(color, scratchLab);
   wash.deltaE = computeDeltaE2000(lab, targetLab, wash);
   return wash;
 }
 
-function computeLength(x: number, y: number, z: number): number {
+function computeLength({ x, y, z }: DeltaEVector): number {
   return sqrt(x * x + y * y + z * z);
 }
 
-/** Moves `wash` along the segment to `neighbor`, to the point nearest the target. */
-function moveTowardTarget(wash: NearestWash, neighbor: NearestWash): void {
-  const x = neighbor.x - wash.x;
-  const y = neighbor.y - wash.y;
-  const z = neighbor.z - wash.z;
-  const projection = -(wash.x * x + wash.y * y + wash.z * z);
-  if (projection <= 0) return;
-  const fraction = projection / (x * x + y * y + z * z);
-  wash.x += fraction * x;
-  wash.y += fraction * y;
-  wash.z += fraction * z;
+function computeDistance(start: DeltaEVector, end: DeltaEVector): number {
+  const x = end.x - start.x;
+  const y = end.y - start.y;
+  const z = end.z - start.z;
+  return sqrt(x * x + y * y + z * z);
 }
 
-/** Descends along the water steps of `ratioA`, from `startWaterIndex`. */
-export function findNearestWash(
+/** Returns the point nearest the target on the segment from `nearer` to `farther`. */
+function projectTarget(nearer: DeltaEVector, farther: DeltaEVector): DeltaEVector {
+  const x = farther.x - nearer.x;
+  const y = farther.y - nearer.y;
+  const z = farther.z - nearer.z;
+  const projection = -(nearer.x * x + nearer.y * y + nearer.z * z);
+  if (projection <= 0) return nearer;
+  const fraction = projection / (x * x + y * y + z * z);
+  return { x: nearer.x + fraction * x, y: nearer.y + fraction * y, z: nearer.z + fraction * z };
+}
+
+/** Mixes one ratio, and descends along its water steps from `startWaterIndex`. */
+export function sampleRatio(
   { model, paintA, paintB, targetLab }: PairQuery,
   ratioA: number,
   startWaterIndex: number,
-): NearestWash {
-  writeWashColors(model, paintA, paintB, ratioA, WATER_STEPS, scratchColors, 0);
-  let nearest = measureWash(targetLab, ratioA, startWaterIndex);
-  let neighbor: NearestWash | null = null;
+): RatioSample {
+  model.mixWashes(paintA, paintB, ratioA, WATER_STEPS, scratchLinearRgb);
+  const strongestWash = measureWash(targetLab, 0);
+  let nearestWash = startWaterIndex === 0 ? strongestWash : measureWash(targetLab, startWaterIndex);
+  let runnerUp = nearestWash;
   for (let direction = -1; direction <= 1; direction += 2) {
     let waterIndex = startWaterIndex + direction;
     for (; waterIndex >= 0 && waterIndex < WATER_COUNT; waterIndex += direction) {
-      const wash = measureWash(targetLab, ratioA, waterIndex);
-      if (wash.deltaE >= nearest.deltaE) {
-        if (!neighbor || wash.deltaE < neighbor.deltaE) neighbor = wash;
+      const wash = waterIndex === 0 ? strongestWash : measureWash(targetLab, waterIndex);
+      if (wash.deltaE >= nearestWash.deltaE) {
+        if (runnerUp === nearestWash || wash.deltaE < runnerUp.deltaE) runnerUp = wash;
         break;
       }
-      neighbor = nearest;
-      nearest = wash;
+      runnerUp = nearestWash;
+      nearestWash = wash;
     }
-    if (nearest.waterIndex !== startWaterIndex) break;
+    if (nearestWash.waterIndex !== startWaterIndex) break;
   }
-  if (neighbor) moveTowardTarget(nearest, neighbor);
-  return nearest;
+  return { ratioA, strongestWash, nearestWash, nearestPoint: projectTarget(nearestWash, runnerUp) };
 }
 
-/** A curve from `start` to `end` that passes within d of the target is at least this − 2d long. */
-function estimateMinDeltaE(start: NearestWash, end: NearestWash): number {
-  const chord = computeLength(end.x - start.x, end.y - start.y, end.z - start.z);
-  const maxCurveLength = MAX_CURVE_STRETCH * chord + MAX_CURVE_EXCESS;
-  const lengthThroughTarget =
-    computeLength(start.x, start.y, start.z) + computeLength(end.x, end.y, end.z);
-  return (lengthThroughTarget - maxCurveLength) / 2;
+/**
+ * A curve that passes within d of the target is at least as long as the path from its start through
+ * the target to its end, less 2d. The more the two strong mixes differ, the more it can bend.
+ */
+function estimateMinDeltaE(start: RatioSample, end: RatioSample, bendAllowance: number): number {
+  const maxCurveLength =
+    computeDistance(start.nearestPoint, end.nearestPoint) +
+    bendAllowance * computeDistance(start.strongestWash, end.strongestWash) +
+    ROUNDING_ALLOWANCE;
+  return (computeLength(start.nearestPoint) + computeLength(end.nearestPoint) - maxCurveLength) / 2;
 }
 
 /**
  * Returns the best setting found strictly between the ratios of `start` and `end`, or null if none
- * is within `maxDeltaE`. Its `colorIndex` is an index into the pair's colors.
+ * is within `maxDeltaE`. Its `colorIndex` is an index into the pair's colors. A larger
+ * `bendAllowance` skips fewer ratios.
  */
 export function searchPair(
   query: PairQuery,
-  start: NearestWash,
-  end: NearestWash,
+  start: RatioSample,
+  end: RatioSample,
   maxDeltaE: number,
+  bendAllowance: number,
 ): ColorMatch | null {
   const stepCount = (end.ratioA - start.ratioA) / RATIO_RANGE.step;
-  if (stepCount < 2 || estimateMinDeltaE(start, end) > maxDeltaE) return null;
+  if (stepCount < 2 || estimateMinDeltaE(start, end, bendAllowance) > maxDeltaE) return null;
 
   const ratioA = start.ratioA + (stepCount >> 1) * RATIO_RANGE.step;
-  const middle = findNearestWash(query, ratioA, (start.waterIndex + end.waterIndex + 1) >> 1);
-  let best: ColorMatch | null = null;
-  if (middle.deltaE <= maxDeltaE) {
-    const ratioIndex = (ratioA - RATIO_RANGE.min) / RATIO_RANGE.step;
-    best = { colorIndex: ratioIndex * WATER_COUNT + middle.waterIndex, deltaE: middle.deltaE };
-  }
-  best = searchPair(query, start, middle, best?.deltaE ?? maxDeltaE) ?? best;
-  return searchPair(query, middle, end, best?.deltaE ?? maxDeltaE) ?? best;
+  const meanWaterIndex = (start.nearestWash.waterIndex + end.nearestWash.waterIndex + 1) >> 1;
+  const middle = sampleRatio(query, ratioA, meanWaterIndex);
+  const { waterIndex, deltaE } = middle.nearestWash;
+  const ratioIndex = (ratioA - RATIO_RANGE.min) / RATIO_RANGE.step;
+  let best = deltaE <= maxDeltaE ? { colorIndex: ratioIndex * WATER_COUNT + waterIndex, deltaE } : null;
+  best = searchPair(query, start, middle, best?.deltaE ?? maxDeltaE, bendAllowance) ?? best;
+  return searchPair(query, middle, end, best?.deltaE ?? maxDeltaE, bendAllowance) ?? best;
 }
