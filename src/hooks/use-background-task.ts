@@ -54,14 +54,15 @@ export function useBackgroundTask<Result>(
     structuralSharing: false,
     queryFn: run
       ? ({ signal }) => {
-          removeUnusedQueries(queryClient, ['taskResult', name], MAX_UNUSED_RESULT_COUNT);
-          removeUnusedQueries(queryClient, ['taskProgress', name], 0);
           const onProgress = (fraction: number): void => {
             const step = Math.floor(fraction * PROGRESS_STEP_COUNT);
             queryClient.setQueryData(progressKey, step / PROGRESS_STEP_COUNT);
           };
           onProgress(0);
-          return run({ signal, onProgress });
+          return run({ signal, onProgress }).finally(() => {
+            removeUnusedQueries(queryClient, ['taskResult', name], MAX_UNUSED_RESULT_COUNT);
+            removeUnusedQueries(queryClient, ['taskProgress', name], 0);
+          });
         }
       : skipToken,
   });

@@ -3,6 +3,7 @@ import type { Lab } from './lab';
 const { atan2, cos, exp, sin, sqrt, PI } = Math;
 
 const RADIANS_PER_DEGREE = PI / 180;
+const HALF_WEIGHT_CHROMA_POWER = 25 ** 7;
 
 /** The hue, in degrees, around which the rotation term acts. */
 export const ROTATION_CENTER_HUE = 275;
@@ -17,7 +18,7 @@ export function computeHue(a: number, b: number): number {
 function computeChromaWeight(chroma: number): number {
   const cube = chroma * chroma * chroma;
   const seventhPower = cube * cube * chroma;
-  return sqrt(seventhPower / (seventhPower + 6_103_515_625));
+  return sqrt(seventhPower / (seventhPower + HALF_WEIGHT_CHROMA_POWER));
 }
 
 /** 1 + G: the stretch of the a axis. Falls from 1.5 to 1 as `meanChroma` rises. */
@@ -57,7 +58,7 @@ export function computeHueScale(meanChroma: number, hueWeight: number): number {
  * hue's difference from `ROTATION_CENTER_HUE` in degrees.
  */
 export function computeRotation(meanChroma: number, hueOffset: number): number {
-  const rotationDegrees = 60 * exp((-hueOffset * hueOffset) / 625);
+  const rotationDegrees = 60 * exp((-hueOffset * hueOffset) / (25 * 25));
   return 2 * computeChromaWeight(meanChroma) * sin(rotationDegrees * RADIANS_PER_DEGREE);
 }
 

@@ -23,10 +23,6 @@ const CUBE_ROOT_THRESHOLD = 216 / 24389;
 const LINEAR_SLOPE = 841 / 108;
 const LINEAR_OFFSET = 4 / 29;
 
-function compressTristimulus(ratio: number): number {
-  return ratio > CUBE_ROOT_THRESHOLD ? cbrt(ratio) : ratio * LINEAR_SLOPE + LINEAR_OFFSET;
-}
-
 function expandTristimulus(compressed: number): number {
   const cube = compressed ** 3;
   return cube > CUBE_ROOT_THRESHOLD ? cube : (compressed - LINEAR_OFFSET) / LINEAR_SLOPE;
@@ -34,12 +30,16 @@ function expandTristimulus(compressed: number): number {
 
 /** Each row of the sRGB to XYZ matrix is divided by the D65 white, so white is (1, 1, 1). */
 function writeLinearRgbAsLab(red: number, green: number, blue: number, lab: Lab): Lab {
-  const x = compressTristimulus(0.43388735 * red + 0.37622409 * green + 0.18988856 * blue);
-  const y = compressTristimulus(0.21263901 * red + 0.71516868 * green + 0.07219231 * blue);
-  const z = compressTristimulus(0.01775004 * red + 0.10944762 * green + 0.87280234 * blue);
-  lab[0] = 116 * y - 16;
-  lab[1] = 500 * (x - y);
-  lab[2] = 200 * (y - z);
+  const x = 0.43388735 * red + 0.37622409 * green + 0.18988856 * blue;
+  const y = 0.21263901 * red + 0.71516868 * green + 0.07219231 * blue;
+  const z = 0.01775004 * red + 0.10944762 * green + 0.87280234 * blue;
+  // Written out three times, because a call is slow on Hermes and this runs for every setting.
+  const compressedX = x > CUBE_ROOT_THRESHOLD ? cbrt(x) : x * LINEAR_SLOPE + LINEAR_OFFSET;
+  const compressedY = y > CUBE_ROOT_THRESHOLD ? cbrt(y) : y * LINEAR_SLOPE + LINEAR_OFFSET;
+  const compressedZ = z > CUBE_ROOT_THRESHOLD ? cbrt(z) : z * LINEAR_SLOPE + LINEAR_OFFSET;
+  lab[0] = 116 * compressedY - 16;
+  lab[1] = 500 * (compressedX - compressedY);
+  lab[2] = 200 * (compressedY - compressedZ);
   return lab;
 }
 

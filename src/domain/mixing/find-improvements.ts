@@ -82,7 +82,10 @@ function* findImprovementsInSteps(
   // The paints nearest the target go first, since their matches let the search skip the most.
   const searchOrder = candidates
     .map((_, index) => index)
-    .sort((first, second) => candidates[first].sample.nearestWash.deltaE - candidates[second].sample.nearestWash.deltaE);
+    .sort(
+      (first, second) =>
+        candidates[first].sample.nearestWash.deltaE - candidates[second].sample.nearestWash.deltaE,
+    );
   const ranking = new ColorRanking(candidates.length, {
     maxCount: MAX_IMPROVEMENT_COUNT,
     maxDeltaE,
@@ -97,7 +100,7 @@ function* findImprovementsInSteps(
         partner.sample,
         candidate.sample,
         Math.min(ranking.maxDeltaE, ranking.deltaEByGroup[candidateIndex]),
- bendAllowance,
+        bendAllowance,
       );
       if (match) {
         const pairIndex = candidateIndex * partners.length + partnerIndex;

@@ -44,7 +44,7 @@ export interface ColorRange extends MixableRange {
 }
 
 function* findMissedHexes({ grid }: MixIndex, hexes: readonly string[]): Task<string[]> {
-  const limits = { maxCount: 1, maxDeltaE: getMaxDeltaE(GOOD_MATCH_PCT) };
+  const limits = { maxCount: 1, maxDeltaE: getMaxDeltaE(GOOD_MATCH_PCT), acceptsFirstMatch: true };
   const matches = yield* mapInSteps(hexes, (hex) =>
     searchColorGrid(grid, convertHexToLab(hex), limits),
   );

@@ -47,7 +47,7 @@ function* rankCandidates(
   }
   const grid = yield* scaleProgress(buildColorGrid(entries, groupSize), 0.6, 0.7);
 
-  const limits = { maxDeltaE: getMaxDeltaE(GOOD_MATCH_PCT) };
+  const limits = { maxDeltaE: getMaxDeltaE(GOOD_MATCH_PCT), acceptsFirstMatch: true };
   const searches = mapWithTasks(missedHexes, (hex) =>
     searchColorGridInSteps(grid, convertHexToLab(hex), limits),
   );

@@ -43,7 +43,11 @@ function* findBestSix(
   sampleHexes: readonly string[],
   paletteMixes: Suggestion[],
 ): Task<number[]> {
-  const table = yield* scaleProgress(buildLossTable(index, sampleHexes, MAX_RANKED_LOSS_PCT), 0, 0.8);
+  const table = yield* scaleProgress(
+    buildLossTable(index, sampleHexes, MAX_RANKED_LOSS_PCT),
+    0,
+    0.8,
+  );
   const paintIds = index.paints.map((paint) => paint.id);
   const starts = paletteMixes.map((mix) => [
     paintIds.indexOf(mix.paintAId),

@@ -22,6 +22,8 @@ export interface RankingLimits {
   maxCount?: number;
   /** Colors farther than this are ignored. */
   maxDeltaE?: number;
+  /** Any color within `maxDeltaE` will do for its group, so the search need not find the nearest. */
+  acceptsFirstMatch?: boolean;
 }
 
 /** Keeps the best match of each group, for the `maxCount` groups with the best matches. */
@@ -30,16 +32,27 @@ export class ColorRanking {
   maxDeltaE: number;
   /** The ΔE of each group's best match so far. */
   readonly deltaEByGroup: Float64Array;
+  readonly acceptsFirstMatch: boolean;
   private readonly colorIndexByGroup: Int32Array;
   private readonly maxCount: number;
   /** Sorted, best first, whenever it has `maxCount` entries. */
   private readonly groups: number[] = [];
 
-  constructor(groupCount: number, { maxCount = Infinity, maxDeltaE = Infinity }: RankingLimits) {
+  constructor(groupCount: number, limits: RankingLimits) {
     this.deltaEByGroup = new Float64Array(groupCount).fill(Infinity);
     this.colorIndexByGroup = new Int32Array(groupCount);
-    this.maxCount = maxCount;
-    this.maxDeltaE = maxDeltaE;
+    this.maxCount = limits.maxCount ?? Infinity;
+    this.maxDeltaE = limits.maxDeltaE ?? Infinity;
+    this.acceptsFirstMatch = limits.acceptsFirstMatch ?? false;
+  }
+
+  /** True when no further match is needed. */
+  isComplete(): boolean {
+    const matchCount = this.groups.length;
+    return (
+      this.acceptsFirstMatch &&
+      (matchCount === this.maxCount || matchCount === this.deltaEByGroup.length)
+    );
   }
 
   addMatch(group: number, colorIndex: number, deltaE: number): void {

@@ -22,9 +22,9 @@ import type { Lab } from '../../color/lab';
 const { abs, max, min, sqrt } = Math;
 
 /** `computeHueWeight` stays within this range, and changes by at most this much per degree. */
-const MIN_HUE_WEIGHT = 0.36;
-const MAX_HUE_WEIGHT = 1.58;
-const MAX_HUE_WEIGHT_SLOPE = 0.04;
+export const MIN_HUE_WEIGHT = 0.36;
+export const MAX_HUE_WEIGHT = 1.58;
+export const MAX_HUE_WEIGHT_SLOPE = 0.04;
 
 /** Stretching the a axis by s turns a hue by at most asin((s − 1) / (s + 1)) < 29 (s − 1) degrees. */
 const MAX_HUE_SHIFT_PER_STRETCH = 29;

@@ -1,5 +1,6 @@
 import { computeDeltaE2000 } from '../../color/delta-e-2000';
 import { convertPackedRgbToLab, type Lab } from '../../color/lab';
+import type { PackedRgb } from '../../color/srgb';
 import type { Task } from '../../task';
 import { END_OF_LIST, LAYER_HEIGHT, type ColorGrid, type GridNode } from './color-grid';
 import { ColorRanking, type ColorMatch, type RankingLimits } from './color-ranking';
@@ -12,6 +13,8 @@ import {
 
 /** Subtracted from each bound, so that floating-point error cannot prune a tie. */
 const ROUNDING_MARGIN = 1e-6;
+/** Indexed by the low three bits of each channel, so that neighboring colors never collide. */
+const CACHE_SIZE = 512;
 
 interface PendingNode {
   node: GridNode;
@@ -26,6 +29,9 @@ interface Search {
   ranking: ColorRanking;
   /** Sorted by descending bound, so the most promising node is last. */
   queue: PendingNode[];
+  /** A direct-mapped cache of ΔE by color. Thousands of pale washes can round to a few colors. */
+  cachedColors: Int32Array;
+  cachedDeltaEs: Float64Array;
 }
 
 const scratchLab: Lab = [0, 0, 0];
@@ -50,16 +56,25 @@ function enqueueNode({ target, ranking, queue }: Search, node: GridNode): void {
   queue[index] = { node, chromaticBound, bound };
 }
 
-function scanCell({ grid, target, ranking }: Search, firstColor: number, bound: number): void {
+function getDeltaE({ target, cachedColors, cachedDeltaEs }: Search, color: PackedRgb): number {
+  const slot = ((color >> 10) & 0o700) | ((color >> 5) & 0o70) | (color & 0o7);
+  if (cachedColors[slot] === color) return cachedDeltaEs[slot];
+  const deltaE = computeDeltaE2000(convertPackedRgbToLab(color, scratchLab), target.lab);
+  cachedColors[slot] = color;
+  cachedDeltaEs[slot] = deltaE;
+  return deltaE;
+}
+
+function scanCell(search: Search, firstColor: number, bound: number): void {
+  const { grid, ranking } = search;
   const { colors, groupSize, nextColorByColor } = grid;
-  const { deltaEByGroup } = ranking;
+  const { deltaEByGroup, acceptsFirstMatch } = ranking;
   let colorIndex = firstColor;
   for (; colorIndex !== END_OF_LIST; colorIndex = nextColorByColor[colorIndex]) {
     const group = (colorIndex / groupSize) | 0;
     const groupDeltaE = deltaEByGroup[group];
-    if (bound > groupDeltaE * groupDeltaE) continue;
-    const lab = convertPackedRgbToLab(colors[colorIndex], scratchLab);
-    const deltaE = computeDeltaE2000(lab, target.lab);
+    if (acceptsFirstMatch ? groupDeltaE < Infinity : bound > groupDeltaE * groupDeltaE) continue;
+    const deltaE = getDeltaE(search, colors[colorIndex]);
     if (deltaE <= ranking.maxDeltaE) ranking.addMatch(group, colorIndex, deltaE);
   }
 }
@@ -86,6 +101,7 @@ function scanLayers(
 
 /** Visits the most promising node. Returns false when no node can change the ranking. */
 function visitNextNode(search: Search): boolean {
+  if (search.ranking.isComplete()) return false;
   const pending = search.queue.pop();
   if (!pending || !canEnterRanking(search.ranking, pending.bound)) return false;
   const { children, minLayer, maxLayer } = pending.node;
@@ -102,7 +118,14 @@ function visitNextNode(search: Search): boolean {
 
 function startSearch(grid: ColorGrid, targetLab: Lab, limits: RankingLimits): Search {
   const ranking = new ColorRanking(grid.colors.length / grid.groupSize, limits);
-  const search: Search = { grid, target: createSearchTarget(targetLab), ranking, queue: [] };
+  const search: Search = {
+    grid,
+    target: createSearchTarget(targetLab),
+    ranking,
+    queue: [],
+    cachedColors: new Int32Array(CACHE_SIZE).fill(-1),
+    cachedDeltaEs: new Float64Array(CACHE_SIZE),
+  };
   if (grid.root) enqueueNode(search, grid.root);
   return search;
 }

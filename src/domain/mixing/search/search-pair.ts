@@ -131,7 +131,8 @@ export function searchPair(
   const middle = sampleRatio(query, ratioA, meanWaterIndex);
   const { waterIndex, deltaE } = middle.nearestWash;
   const ratioIndex = (ratioA - RATIO_RANGE.min) / RATIO_RANGE.step;
-  let best = deltaE <= maxDeltaE ? { colorIndex: ratioIndex * WATER_COUNT + waterIndex, deltaE } : null;
+  let best =
+    deltaE <= maxDeltaE ? { colorIndex: ratioIndex * WATER_COUNT + waterIndex, deltaE } : null;
   best = searchPair(query, start, middle, best?.deltaE ?? maxDeltaE, bendAllowance) ?? best;
   return searchPair(query, middle, end, best?.deltaE ?? maxDeltaE, bendAllowance) ?? best;
 }
