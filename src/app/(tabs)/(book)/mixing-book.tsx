@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/shared/not-found-screen';
+export { MixingBookScreen as default } from '@/screens/mixing-book/mixing-book-screen';

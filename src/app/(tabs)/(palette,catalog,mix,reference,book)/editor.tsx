@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/shared/not-found-screen';
+export { EditorScreen as default } from '@/screens/mix/editor/editor-screen';

@@ -1,0 +1,1 @@
+export { RecipeFormScreen as default } from '@/screens/mixing-book/recipe-form-screen';

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { EmptyState } from '@/components/empty-state';
+import { Screen } from '@/components/screen';
+import { usePaints } from '@/hooks/use-paints';
+import { useRecipes } from '@/hooks/use-recipes';
+import { ROUTES } from '../routes';
+import { QueryFallback } from '../shared/query-fallback';
+import { SettingsButton } from '../shared/settings-button';
+import { RecipeList } from './recipe-list';
+
+export function MixingBookScreen(): ReactElement {
+  const recipes = useRecipes();
+  const paints = usePaints();
+  const newestRecipe = recipes.data?.at(0);
+
+  function renderContent(): ReactElement {
+    if (!recipes.data || !paints.data) {
+      return <QueryFallback queries={[recipes, paints]} subject="your recipes" />;
+    }
+    if (!newestRecipe) {
+      return (
+        <EmptyState
+          illustration="book"
+          title="Save a mix to see it here."
+          action={{ title: 'Find a mix', onPress: () => router.navigate(ROUTES.mix) }}
+        />
+      );
+    }
+    // The key clears the search and the scroll position, so that a newly saved recipe is in view.
+    return <RecipeList key={newestRecipe.id} recipes={recipes.data} paints={paints.data} />;
+  }
+
+  return (
+    <Screen
+      title="Mixing Book"
+      actions={<SettingsButton />}
+      scrolls={!newestRecipe || !paints.data}
+    >
+      {renderContent()}
+    </Screen>
+  );
+}
