@@ -9,8 +9,6 @@ import { useCatalogPaints } from '@/hooks/use-paints';
 import { describePaintCount } from './describe-paints';
 import { useSave } from './use-save';
 
-const STRIP_CELL_COUNT = 12;
-
 interface StarterSetListProps {
   /** Writes the selection. A rejection is shown under the selected set. */
   onSelect: (starterSet: StarterSet) => Promise<void>;
@@ -50,8 +48,7 @@ export function StarterSetList({ onSelect }: StarterSetListProps): ReactElement 
               </View>
               <SwatchStrip
                 hexes={starterSet.paintIds.flatMap((id) => hexesById.get(id) ?? [])}
-                cellCount={STRIP_CELL_COUNT}
-                className="aspect-[9] w-full"
+                className="h-11"
               />
               <Text variant="caption" tone="muted" className="px-0.5">
                 {starterSet.description}

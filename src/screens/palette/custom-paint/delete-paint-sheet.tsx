@@ -59,8 +59,8 @@ export function DeletePaintSheet({
     <Sheet visible={visible} title={`Delete “${paint.name}”?`} onClose={closeSheet}>
       {isUsed && (
         <View className="gap-2">
-          <UsageGroup title="It will be taken out of these palettes" records={usage.palettes} />
-          <UsageGroup title="These recipes use it, and will be kept" records={usage.recipes} />
+          <UsageGroup title="It will be taken out of" records={usage.palettes} />
+          <UsageGroup title="Recipes that use it will be kept" records={usage.recipes} />
         </View>
       )}
       {usage ? (

@@ -6,18 +6,12 @@ import Sortable, {
   type SortableGridRenderItem,
 } from 'react-native-sortables';
 import { playHapticTick } from '@/components/haptics';
-import { Text } from '@/components/text';
-import { useMeasuredSize } from '@/components/use-measured-size';
 import type { Paint } from '@/domain/paint';
 import { PaintTile, type PaintTileHandlers } from './paint-tile';
 import { useCaptionHeights } from './use-caption-heights';
+import { useColumnCount } from './use-column-count';
 
 const GAP = 8;
-/** A tile's border and padding, on both sides together. */
-const TILE_INSET = 20;
-/** A column fits this word at the system's text size, so that names wrap between words. */
-const LONG_PAINT_WORD = 'Quinacridone';
-const DEFAULT_COLUMN_COUNT = 3;
 /** A touch that rests this long is a drag. One that moves sooner is a swipe or a scroll. */
 const DRAG_DELAY_MS = 300;
 const DRAG_SLOP = 8;
@@ -39,12 +33,7 @@ export function PaintGrid({
   children,
 }: PaintGridProps): ReactElement {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const [gridSize, handleGridLayout] = useMeasuredSize();
-  const [wordSize, handleWordLayout] = useMeasuredSize();
-  const columnCount =
-    gridSize && wordSize
-      ? Math.max(1, Math.floor((gridSize.width + GAP) / (wordSize.width + TILE_INSET + GAP)))
-      : DEFAULT_COLUMN_COUNT;
+  const [columnCount, columnProbe] = useColumnCount(paints, GAP);
   const [captionHeights, handleCaptionLayout] = useCaptionHeights(paints, columnCount);
   // The grid keeps a dragged order until its data changes, so a failed save must remount it.
   const [failureCount, setFailureCount] = useState(0);
@@ -71,17 +60,10 @@ export function PaintGrid({
   return (
     <Animated.ScrollView ref={scrollRef}>
       <View className="px-5 pb-4">
-        <View
-          aria-hidden
-          className="h-0 flex-row items-start opacity-0"
-          onLayout={handleGridLayout}
-        >
-          <Text variant="captionMedium" onLayout={handleWordLayout}>
-            {LONG_PAINT_WORD}
-          </Text>
-        </View>
+        {columnProbe}
         <Sortable.Grid
-          key={failureCount}
+          // The grid would keep stale cell positions when `columns` changes.
+          key={`${columnCount}-${failureCount}`}
           data={paints}
           renderItem={renderTile}
           columns={columnCount}

@@ -45,7 +45,7 @@ function PositionControl({ index, paintCount, onMove }: PositionControlProps): R
         onPress={() => onMove(-1)}
       />
       <Text variant="label" tabular className="flex-1 text-center">
-        {`Position ${index + 1} of ${paintCount}`}
+        {`Position ${index + 1}\u00A0of\u00A0${paintCount}`}
       </Text>
       <IconButton
         icon={ChevronRight}
@@ -91,7 +91,7 @@ export function PaintSheet({ palette, paintId, edits, onClose }: PaintSheetProps
   return (
     <Sheet visible title={paint.name} onClose={onClose}>
       <View className="flex-row flex-wrap items-center gap-3">
-        <PaintSwatch paint={paint} className="h-20 w-36" />
+        <PaintSwatch paint={paint} className="h-[76px] w-32" />
         <View className="shrink grow basis-32 gap-0.5">
           {traitsText !== '' && <Text variant="label">{traitsText}</Text>}
           <Text variant="caption" tone="muted">

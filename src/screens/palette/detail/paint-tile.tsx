@@ -9,7 +9,7 @@ import { Touchable } from '@/components/touchable';
 import { describeColor } from '@/domain/color/describe-color';
 import type { Paint } from '@/domain/paint';
 import { PaintSwatch } from '../../shared/paint-swatch';
-import { listPaintTraits } from '../describe-paints';
+import { abbreviatePigments, listPaintTraits } from '../describe-paints';
 import { SwipeToRemove } from './swipe-to-remove';
 import type { CaptionLayoutHandler } from './use-caption-heights';
 
@@ -65,11 +65,15 @@ export const PaintTile = memo(function PaintTile({
           onPress={handlePress}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
-          className="gap-1 p-1.5"
+          className="gap-1 p-1 pb-1.5"
         >
-          <PaintSwatch paint={paint} className="aspect-[1.8] max-h-28 w-full" />
+          <PaintSwatch paint={paint} className="aspect-[1.7] max-h-28 w-full" />
           <View style={{ minHeight: captionHeight }} className="justify-between px-[3px]">
-            <Text variant="captionMedium" onLayout={(event) => onMeasure(paint.id, 'name', event)}>
+            <Text
+              variant="captionMedium"
+              className="tracking-[-0.3px]"
+              onLayout={(event) => onMeasure(paint.id, 'name', event)}
+            >
               {paint.name}
             </Text>
             <View
@@ -77,7 +81,7 @@ export const PaintTile = memo(function PaintTile({
               className="min-h-[22px] flex-row items-center justify-between gap-1"
             >
               <Text variant="micro" tone="muted" className="shrink">
-                {paint.pigments.join(' ')}
+                {abbreviatePigments(paint)}
               </Text>
               <SpecialistBadges paint={paint} />
             </View>

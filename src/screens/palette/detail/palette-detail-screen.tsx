@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
+import { Text } from '@/components/text';
 import type { Palette } from '@/domain/palette';
 import { countCharacters } from '@/domain/text';
 import { usePalette } from '@/hooks/use-palettes';
@@ -36,19 +37,33 @@ interface PaletteDetailProps {
 function PaletteDetail({ palette, onShowOptions }: PaletteDetailProps): ReactElement {
   const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('paints');
   const { width, fontScale } = useWindowDimensions();
-  const largeTitleWidth = countCharacters(palette.name) * LARGE_TITLE_CHARACTER_WIDTH * fontScale;
+  const singleRowWidth =
+    (countCharacters(palette.name) * LARGE_TITLE_CHARACTER_WIDTH + HEADER_CONTROLS_WIDTH) *
+    fontScale;
+  // A long name gets the whole header, and the summary and toggle move to a row below it.
+  const isSingleRow = singleRowWidth <= width;
+  const summary = describePaints(palette.paints);
+  const toggle = <ActiveToggle palette={palette} />;
 
   return (
     <Screen
       title={palette.name}
-      titleSize={largeTitleWidth <= width - HEADER_CONTROLS_WIDTH ? 'large' : 'small'}
-      subtitle={describePaints(palette.paints)}
+      titleSize={isSingleRow ? 'large' : 'small'}
+      subtitle={isSingleRow ? summary : undefined}
       onBack={navigateBack}
-      actions={<ActiveToggle palette={palette} />}
+      actions={isSingleRow && toggle}
       scrolls={false}
       footer={section === 'paints' && <AddPaintButtons palette={palette} />}
     >
-      <View className="px-5 pb-3">
+      <View className="gap-2 px-5 pb-3">
+        {!isSingleRow && (
+          <View className="-mt-2 flex-row items-center gap-3">
+            <Text variant="caption" tone="muted" tabular className="flex-1">
+              {summary}
+            </Text>
+            {toggle}
+          </View>
+        )}
         <SegmentedControl label="View" options={SECTIONS} value={section} onChange={setSection} />
       </View>
       {section === 'paints' && <PalettePaints palette={palette} onShowOptions={onShowOptions} />}

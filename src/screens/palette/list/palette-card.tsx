@@ -25,7 +25,7 @@ function PaletteStrips({ hexes }: { hexes: string[] }): ReactElement {
           key={rowIndex}
           hexes={hexes.slice(rowIndex * cellCount, (rowIndex + 1) * cellCount)}
           cellCount={cellCount}
-          className={`${rowCount === 1 ? 'h-14' : 'h-9'} ${rowIndex > 0 ? '-mt-1.5' : ''}`}
+          className={`${rowCount === 1 ? 'h-[52px]' : 'h-9'} ${rowIndex > 0 ? '-mt-1.5' : ''}`}
         />
       ))}
     </View>
