@@ -111,6 +111,8 @@ test('a long press on a palette opens its options', async ({ page }) => {
   await openApp(page);
   const touch = await startTouch(page, await getCenter(getTile(page, 'Studio')));
   await expect(page.getByRole('button', { name: 'Rename' })).toBeVisible();
+  // The browser turns a touch shorter than its own long press into a click on the sheet's backdrop.
+  await page.waitForTimeout(HOLD_MS);
   await touch.release();
   await page.getByRole('button', { name: 'Rename' }).tap();
   await expect(page.getByLabel('Palette name')).toHaveValue('Studio');

@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedReaction,
   useAnimatedStyle,
+  useSharedValue,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
@@ -15,7 +16,7 @@ import { Icon } from '@/components/icon';
 /** A touch that first moves this far left is a swipe; one that first moves vertically scrolls. */
 const SWIPE_SLOP = 12;
 /** Short enough for a finger that starts in the middle of the first column. */
-const REMOVAL_DISTANCE = 48;
+const REMOVAL_DISTANCE = 56;
 const EXIT_DISTANCE = 400;
 
 interface SwipeToRemoveProps {
@@ -28,6 +29,8 @@ interface SwipeToRemoveProps {
 
 /** Only a leftward swipe removes, because a rightward one is the system's back gesture. */
 export function SwipeToRemove({ offsetX, onRemove, children }: SwipeToRemoveProps): ReactElement {
+  // `translationX` restarts when the gesture activates, which would lose the start of a fast swipe.
+  const touchStartX = useSharedValue(0);
   const finishSwipe = useCallback(async () => {
     if (!(await onRemove())) offsetX.set(withTiming(0));
   }, [offsetX, onRemove]);
@@ -38,13 +41,15 @@ export function SwipeToRemove({ offsetX, onRemove, children }: SwipeToRemoveProp
         .activeOffsetX(-SWIPE_SLOP)
         .failOffsetX(SWIPE_SLOP)
         .failOffsetY([-SWIPE_SLOP, SWIPE_SLOP])
-        .onUpdate((event) => offsetX.set(Math.min(0, event.translationX)))
+        .onBegin((event) => touchStartX.set(event.absoluteX))
+        .onUpdate((event) => offsetX.set(Math.min(0, event.absoluteX - touchStartX.get())))
         .onEnd((event, isCompleted) => {
-          const shouldRemove = isCompleted && event.translationX <= -REMOVAL_DISTANCE;
+          const shouldRemove =
+            isCompleted && touchStartX.get() - event.absoluteX >= REMOVAL_DISTANCE;
           offsetX.set(withTiming(shouldRemove ? -EXIT_DISTANCE : 0));
           if (shouldRemove) scheduleOnRN(finishSwipe);
         }),
-    [finishSwipe, offsetX],
+    [finishSwipe, offsetX, touchStartX],
   );
 
   useAnimatedReaction(
