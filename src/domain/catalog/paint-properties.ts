@@ -6,7 +6,7 @@ interface PropertyText {
   explanation: string;
 }
 
-export interface PaintProperty extends PropertyText {
+interface PaintProperty extends PropertyText {
   label: string;
 }
 

@@ -63,7 +63,7 @@ function searchAllTerms(index: MiniSearch, terms: readonly string[]): SearchResu
   return index.search({ combineWith: 'AND', queries }, { boost: FIELD_BOOSTS });
 }
 
-export type PaintSearch = (query: string) => readonly Paint[];
+type PaintSearch = (query: string) => readonly Paint[];
 
 /**
  * Returns a search over the name, aliases, brand and pigments of `paints`, best match first.
