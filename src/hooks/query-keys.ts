@@ -3,6 +3,8 @@ export const QUERY_KEYS = {
   paints: ['paints'],
   paintUsage: ['paintUsage'],
   palettes: ['palettes'],
+  photoRaster: ['photoRaster'],
+  photoUri: ['photoUri'],
   photos: ['photos'],
   recipes: ['recipes'],
   settings: ['settings'],

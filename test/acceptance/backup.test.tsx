@@ -4,8 +4,10 @@ import type { Library } from '@/data/library';
 import { listPalettes } from '@/data/palettes';
 import catalog from '../../assets/catalog.json';
 import { createSeededServices } from '../fixtures/create-seeded-services';
+import { createStripedRaster, encodePng } from '../fixtures/image-files';
+import { seedPhoto } from '../fixtures/seed-photo';
 import { createBackupBytes, dumpStorage, storeEveryRecordKind } from '../fixtures/stored-data';
-import { press, renderApp, restartApp } from '../render-app';
+import { openTab, press, renderApp, restartApp } from '../render-app';
 
 const BACKUP_URL = '/settings/backup';
 
@@ -144,6 +146,27 @@ describe('restoring a backup', () => {
 
     await screen.findByText('Added 2 palettes, 1 custom paint, 1 recipe and 1 photo.');
     expect(await listPalettes(library)).toMatchObject([{ name: 'Studio', isActive: true }, {}]);
+  });
+
+  test('a photo whose file was missing opens again without a restart', async () => {
+    const { library, services } = await createSeededServices((seededLibrary) =>
+      seedPhoto(seededLibrary, encodePng(createStripedRaster(['#4C8C3A']))),
+    );
+    services.backupFiles.pickedBytes = await createBackupBytes({ ...library, services });
+    services.photoStore.files.clear();
+    await renderApp({ services, url: '/reference' });
+    await screen.findByText('This photo can’t be opened');
+
+    await openTab('Palette');
+    for (const name of ['Settings', 'Backup and restore', 'Restore from a file', 'Restore']) {
+      await press(name);
+    }
+    await screen.findByText('Added 1 photo.');
+    await press('Back');
+    await press('Back');
+    await openTab('Reference');
+
+    expect(await screen.findByRole('radio', { name: 'Values' })).toBeOnTheScreen();
   });
 
   test('a second restore has nothing to add', async () => {

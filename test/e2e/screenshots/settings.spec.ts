@@ -75,6 +75,7 @@ test('restoring a backup', async ({ page }) => {
 test('a restore that cannot be saved', async ({ page }) => {
   await openApp(page, '/settings/backup');
   await pickBackupFile(page, await createOtherPhoneBackup());
+  await page.getByRole('heading', { name: 'Restore a backup' }).waitFor();
   await failBrowserWrites(page);
 
   await page.getByRole('button', { name: 'Restore', exact: true }).click();
