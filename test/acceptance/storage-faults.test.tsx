@@ -1,12 +1,14 @@
-import { screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import * as paletteQueries from '@/data/palettes';
 import * as backupTime from '@/screens/settings/format-backup-time';
+import catalog from '../../assets/catalog.json';
 import { createFakeServices, type FakeServices } from '../fakes/create-fake-services';
 import { createSeededServices, seedStudioPalette } from '../fixtures/create-seeded-services';
 import { dumpStorage } from '../fixtures/stored-data';
 import { press, renderApp, restartApp, typeInto } from '../render-app';
 
 const SAVE_ERROR = "Couldn't save – try again";
+const MIX_QUERY = `paintAId=${catalog.paints[0].id}&paintBId=${catalog.paints[1].id}&ratioA=50&water=0&target=4C8C3A`;
 const STUDIO_CARD = /^Studio, 12 paints/;
 
 async function createStudioServices() {
@@ -35,6 +37,7 @@ describe('a failed write', () => {
       submit: 'Create palette',
     },
     { form: 'custom paint', url: '/custom-paint', field: 'Paint name', submit: 'Save paint' },
+    { form: 'recipe', url: `/recipe-form?${MIX_QUERY}`, field: 'Name', submit: 'Save recipe' },
   ];
 
   test.each(FORMS)(
@@ -135,7 +138,7 @@ test('a render error shows the recovery screen, and Retry returns to the app', a
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   describeLastBackup.mockRestore();
 
-  await press('Retry');
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByRole('heading', { name: /^(Settings|Palettes)$/ })).toBeOnTheScreen();
 });

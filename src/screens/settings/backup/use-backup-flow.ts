@@ -65,13 +65,13 @@ export function useBackupFlow(): BackupFlow {
     outcome,
     summary: backup?.summary ?? null,
     saveBackup: () =>
-      runStep('save', async (onProgress) => {
+      void runStep('save', async (onProgress) => {
         const saved = await save.mutateAsync(onProgress);
         if (saved) setOutcome({ title: 'Backup saved', message: saved.fileName });
       }),
-    pickBackup: () => runStep('check', pickBackup),
+    pickBackup: () => void runStep('check', pickBackup),
     restoreBackup: () =>
-      runStep('restore', async (onProgress) => {
+      void runStep('restore', async (onProgress) => {
         if (!backup) return;
         const added = await restore.mutateAsync({ backup, onProgress });
         closeBackup();
