@@ -73,7 +73,7 @@ export function StepSlider({
 
   return (
     <View>
-      <View aria-hidden className="flex-row items-baseline justify-between gap-3">
+      <View className="flex-row items-baseline justify-between gap-3">
         <Text variant="labelStrong">{label}</Text>
         <Text variant="note" tabular className="shrink text-right">
           {valueText}

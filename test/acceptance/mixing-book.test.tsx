@@ -1,15 +1,11 @@
-import { router } from 'expo-router';
-import { act, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 import { deleteCustomPaint } from '@/data/custom-paints';
 import type { Library } from '@/data/library';
 import { listRecipes } from '@/data/recipes';
 import { updateSettings } from '@/data/settings';
 import { DISCLAIMER } from '@/domain/advice/cautions';
-import { getMixHref } from '@/screens/routes';
 import { seedStudioPalette } from '../fixtures/create-seeded-services';
-import { createStripedRaster, encodePng } from '../fixtures/image-files';
-import { GREEN_HEX, seedCustomPaint, seedRecipe } from '../fixtures/seed-mixing';
-import { seedPhoto } from '../fixtures/seed-photo';
+import { seedCustomPaint, seedGreenSample, seedRecipe } from '../fixtures/seed-mixing';
 import {
   getShownMatchPct,
   getSliderValue,
@@ -78,7 +74,9 @@ describe('the list', () => {
 
 describe('a recipe', () => {
   test('shows its stored values and the disclaimer', async () => {
-    await openRecipe((library) => seedRecipe(library, { ratioA: 70, water: 30, notes: 'Two coats' }));
+    await openRecipe((library) =>
+      seedRecipe(library, { ratioA: 70, water: 30, notes: 'Two coats' }),
+    );
     for (const text of ['7 parts', '3 parts', '30%', 'Like milk', 'Two coats', DISCLAIMER]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
@@ -173,13 +171,8 @@ describe('a recipe with a removed paint', () => {
 
 describe('a target from a photo', () => {
   async function handOverSample() {
-    const { library, seeded } = await renderSeededApp('/mix', async (library) => {
-      await seedStudioPalette(library);
-      return seedPhoto(library, encodePng(createStripedRaster([GREEN_HEX])), [{ x: 0.5, y: 0.5 }]);
-    });
-    const [{ hex }] = await library.db.selectFrom('samples').select('hex').execute();
-    act(() => router.navigate(getMixHref(hex, seeded.sampleIds[0])));
-    await screen.findByDisplayValue(hex);
+    const { library } = await renderSeededApp('/reference', seedGreenSample);
+    await press(/^Mix this/);
     return library;
   }
 

@@ -3,7 +3,9 @@ import { RATIO_RANGE, WATER_RANGE, type StepRange } from '../mixing/mix-settings
 import type { MixingModel } from '../mixing/mixing-model';
 import { predictMix } from '../mixing/predict-mix';
 import type { Paint } from '../paint';
+import { capitalize } from './capitalize';
 import {
+  COMPARATIVES,
   listColorDifferences,
   sortBySize,
   type ColorDifference,
@@ -85,5 +87,7 @@ export function adviseOnMix(mix: TargetedMix, model: MixingModel): string {
     return `${describeDifference(findMostReduced(differences, remaining))}: ${best.action}`;
   }
   if (matchPct >= IMPERCEPTIBLE_MATCH_PCT) return 'Hard to tell from the target';
-  return `${describeDifference(sortBySize(differences)[0])} beside the target`;
+  const [{ quality, size }] = sortBySize(differences);
+  const degree = size < MAX_SLIGHT_DIFFERENCE ? 'a little ' : '';
+  return capitalize(`${degree}${COMPARATIVES[quality]} than the target`);
 }

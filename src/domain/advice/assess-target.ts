@@ -2,23 +2,29 @@ import { describeColor } from '../color/describe-color';
 import { findBestSinglePaint } from '../mixing/find-suggestions';
 import { GOOD_MATCH_PCT } from '../mixing/match';
 import type { MixIndex } from '../mixing/mix-index';
-import type { Suggestion } from '../mixing/suggestion';
+import type { SinglePaintSuggestion, Suggestion } from '../mixing/suggestion';
 import { explainDifficulty } from './explain-difficulty';
 
 /** One paint is mentioned when it is at most this many points short of the best mix. */
 const MAX_SINGLE_PAINT_DEFICIT_PCT = 2;
 
 export interface TargetAssessment {
-  kind: 'mixable' | 'single-paint' | 'difficult';
+  heading: string;
   message: string;
 }
 
-function describeSinglePaint(index: MixIndex, targetHex: string, bestPct: number): string | null {
+/** Returns the best wash of one paint if it rivals the best mix, or else null. */
+function findRivalWash(
+  index: MixIndex,
+  targetHex: string,
+  bestMix: Suggestion,
+): (SinglePaintSuggestion & { name: string }) | null {
   const wash = findBestSinglePaint(index, targetHex);
   const paint = index.paints.find(({ id }) => id === wash?.paintId);
-  if (!wash || !paint || wash.matchPct < bestPct - MAX_SINGLE_PAINT_DEFICIT_PCT) return null;
-  const strength = wash.water === 0 ? 'at full strength' : `with ${wash.water}% water`;
-  return `${paint.name} alone, ${strength}, reaches ${wash.matchPct}%.`;
+  // A match is clamped at 0, where it no longer tells which color is nearer.
+  if (!wash || !paint || wash.matchPct === 0) return null;
+  const isRival = wash.matchPct >= bestMix.matchPct - MAX_SINGLE_PAINT_DEFICIT_PCT;
+  return isRival ? { ...wash, name: paint.name } : null;
 }
 
 /** Returns what to say above the suggestions, of which `bestMix` is the first. */
@@ -27,16 +33,23 @@ export function assessTarget(
   targetHex: string,
   bestMix: Suggestion,
 ): TargetAssessment {
-  const singlePaintText = describeSinglePaint(index, targetHex, bestMix.matchPct);
-  if (bestMix.matchPct < GOOD_MATCH_PCT) {
+  const wash = findRivalWash(index, targetHex, bestMix);
+  if (Math.max(bestMix.matchPct, wash?.matchPct ?? 0) < GOOD_MATCH_PCT) {
     const reason = explainDifficulty(targetHex, bestMix.predictedHex);
-    return { kind: 'difficult', message: [reason, singlePaintText].filter(Boolean).join(' ') };
+    return {
+      heading: 'A difficult colour',
+      message: wash ? `${reason} ${wash.name} alone gives ${wash.matchPct}%.` : reason,
+    };
   }
-  if (singlePaintText) {
-    return { kind: 'single-paint', message: `${singlePaintText} The best mixes are below.` };
+  if (wash) {
+    const strength = wash.water === 0 ? 'at full strength' : `with ${wash.water}% water`;
+    return {
+      heading: 'One paint will do',
+      message: `${wash.name} alone, ${strength}, is a match of ${wash.matchPct}%.`,
+    };
   }
   return {
-    kind: 'mixable',
-    message: `This ${describeColor(targetHex)} is within reach. Tap a mix to tune its ratio and water, or to save it.`,
+    heading: 'Best mixes from your paints',
+    message: `This ${describeColor(targetHex)} is within reach. Tap a mix to tune it or save it.`,
   };
 }

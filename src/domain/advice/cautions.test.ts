@@ -3,7 +3,7 @@ import { getEffectCaution, getFadingCaution } from './cautions';
 
 test('a caution names every effect', () => {
   expect(getEffectCaution(['granulating', 'iridescent', 'pearlescent'])).toBe(
-    'Granulating, iridescent and pearlescent effects vary.',
+    'Granulation, iridescence and pearlescence vary.',
   );
 });
 

@@ -11,12 +11,18 @@ const EFFECT_CAUTIONS: Record<PaintEffect, string> = {
   pearlescent: 'Pearlescent paint dries with a sheen.',
 };
 
+const EFFECT_NOUNS: Record<PaintEffect, string> = {
+  granulating: 'granulation',
+  iridescent: 'iridescence',
+  pearlescent: 'pearlescence',
+};
+
 /** Returns one line that names each of `effects`, or null if there are none. */
 export function getEffectCaution(effects: readonly PaintEffect[]): string | null {
   if (effects.length === 0) return null;
   if (effects.length === 1) return EFFECT_CAUTIONS[effects[0]];
-  const names = `${effects.slice(0, -1).join(', ')} and ${effects[effects.length - 1]}`;
-  return `${capitalize(names)} effects vary.`;
+  const nouns = effects.map((effect) => EFFECT_NOUNS[effect]);
+  return capitalize(`${nouns.slice(0, -1).join(', ')} and ${nouns[nouns.length - 1]} vary.`);
 }
 
 /** Returns a warning for a paint rated III or IV, and null for any other. */

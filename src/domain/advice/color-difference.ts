@@ -19,6 +19,18 @@ const NAMED_HUES = [
 type HueName = (typeof NAMED_HUES)[number]['name'];
 export type ColorQuality = 'light' | 'dark' | 'bright' | 'dull' | HueName;
 
+export const COMPARATIVES: Record<ColorQuality, string> = {
+  light: 'lighter',
+  dark: 'darker',
+  bright: 'brighter',
+  dull: 'greyer',
+  red: 'redder',
+  yellow: 'yellower',
+  green: 'greener',
+  blue: 'bluer',
+  violet: 'more violet',
+};
+
 export interface ColorDifference {
   /** What the color has more of than the reference. */
   quality: ColorQuality;

@@ -15,5 +15,5 @@ test.each([
 });
 
 test('names two differences of similar size', () => {
-  expect(explainDifficulty('#1B2F8F', '#E04030')).toMatch(/bluer and darker|darker and bluer/);
+  expect(explainDifficulty('#1B2F8F', '#F09080')).toMatch(/darker and bluer|bluer and darker/);
 });

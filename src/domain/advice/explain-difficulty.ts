@@ -1,19 +1,7 @@
-import { listColorDifferences, sortBySize, type ColorQuality } from './color-difference';
+import { COMPARATIVES, listColorDifferences, sortBySize } from './color-difference';
 
 /** The second difference is named when it is at least this fraction of the first. */
 const MIN_SECOND_DIFFERENCE_RATIO = 0.6;
-
-const COMPARATIVES: Record<ColorQuality, string> = {
-  light: 'lighter',
-  dark: 'darker',
-  bright: 'brighter',
-  dull: 'greyer',
-  red: 'redder',
-  yellow: 'yellower',
-  green: 'greener',
-  blue: 'bluer',
-  violet: 'more violet',
-};
 
 /** Says how the target lies beyond the palette's best mix, `nearestHex`. */
 export function explainDifficulty(targetHex: string, nearestHex: string): string {

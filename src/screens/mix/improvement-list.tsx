@@ -78,7 +78,7 @@ export function ImprovementList({
   return (
     <View className="gap-2">
       <Text variant="note" tone="muted" className="pb-1">
-        Your paints reach {currentMatchPct}%. One more would bring you closer.
+        Your paints reach {currentMatchPct}%. Adding one of these helps.
       </Text>
       {addition.error && <Notice isError message={getSaveErrorMessage(addition.error)} />}
       {improvements.map(renderImprovement)}

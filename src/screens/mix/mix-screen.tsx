@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
 import type { Palette } from '@/domain/palette';
 import { useActiveMixIndex } from '@/hooks/use-mix-index';
 import { useActivePalette } from '@/hooks/use-palettes';
-import { ROUTES } from '../routes';
 import { Disclaimer } from '../shared/disclaimer';
 import { QueryFallback } from '../shared/query-fallback';
+import { useOpenTab } from '../shared/use-open-tab';
 import { PaletteSwitcher } from './palette-switcher';
 import { SuggestionList } from './suggestion-list';
 import { TargetPicker, TargetProvider } from './target-context';
@@ -16,6 +15,7 @@ import { TaskFallback } from './task-fallback';
 const MIN_PAINT_COUNT = 2;
 
 function TooFewPaints({ palette }: { palette: Palette | null }): ReactElement {
+  const openTab = useOpenTab();
   const paintCountText = palette?.paints.length === 1 ? 'only one' : 'none yet';
   return (
     <EmptyState
@@ -26,7 +26,7 @@ function TooFewPaints({ palette }: { palette: Palette | null }): ReactElement {
           ? `“${palette.name}” has ${paintCountText}. Add the paints you own to see what they make.`
           : 'Make a palette of the paints you own to see what they make.'
       }
-      action={{ title: 'Go to Palette', onPress: () => router.navigate(ROUTES.palettes) }}
+      action={{ title: 'Go to Palette', onPress: () => openTab('palette') }}
     />
   );
 }

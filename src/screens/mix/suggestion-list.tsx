@@ -7,6 +7,7 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { assessTarget, type TargetAssessment } from '@/domain/advice/assess-target';
 import { findSuggestions } from '@/domain/mixing/find-suggestions';
+import { GOOD_MATCH_PCT } from '@/domain/mixing/match';
 import type { MixIndex } from '@/domain/mixing/mix-index';
 import type { Suggestion } from '@/domain/mixing/suggestion';
 import type { Palette } from '@/domain/palette';
@@ -15,35 +16,38 @@ import { SuggestionCard } from '../shared/suggestion-card';
 import { ImprovementList } from './improvement-list';
 import { useTarget } from './target-context';
 
-const HEADINGS: Record<TargetAssessment['kind'], string> = {
-  mixable: 'Best mixes from your paints',
-  'single-paint': 'One paint will do',
-  difficult: 'A difficult colour',
-};
-
 interface ListHeadingProps extends TargetAssessment {
+  isDifficult: boolean;
   setIsImproving: (isImproving: boolean) => void;
 }
 
-/** Every kind of assessment fills the same space, so the list stays still during a drag. */
+/** Every assessment fills the same space, so the list stays still during a drag. */
 const ListHeading = memo(function ListHeading({
-  kind,
+  heading,
   message,
+  isDifficult,
   setIsImproving,
 }: ListHeadingProps): ReactElement {
   return (
-    <GrowOnlyView>
-      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text role="heading" variant="heading" className="shrink">
-          {HEADINGS[kind]}
-        </Text>
-        {kind === 'difficult' && (
-          <Button size="small" title="Improve match" onPress={() => setIsImproving(true)} />
+    <GrowOnlyView className="-mb-1.5">
+      <View className="min-h-[84px] flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text role="heading" variant="heading">
+            {heading}
+          </Text>
+          <Text variant="note" tone="muted" className="min-h-[38px]">
+            {message}
+          </Text>
+        </View>
+        {isDifficult && (
+          <Button
+            size="small"
+            title={'Improve\nmatch'}
+            label="Improve match"
+            onPress={() => setIsImproving(true)}
+          />
         )}
       </View>
-      <Text variant="note" tone={kind === 'mixable' ? 'muted' : 'ink'} className="min-h-[38px]">
-        {message}
-      </Text>
     </GrowOnlyView>
   );
 });
@@ -63,14 +67,15 @@ export function SuggestionList({ index, palette }: SuggestionListProps): ReactEl
   );
   const suggestions = findSuggestions(index, targetHex);
   const assessment = assessTarget(index, targetHex, suggestions[0]);
+  const isDifficult = suggestions[0].matchPct < GOOD_MATCH_PCT;
 
   function openEditor({ paintAId, paintBId, ratioA, water }: Suggestion): void {
     router.navigate(getEditorHref({ paintAId, paintBId, ratioA, water, targetHex, sampleId }));
   }
 
   return (
-    <View className="-mt-2 gap-2">
-      <ListHeading {...assessment} setIsImproving={setIsImproving} />
+    <View className="-mt-3 gap-2">
+      <ListHeading {...assessment} isDifficult={isDifficult} setIsImproving={setIsImproving} />
       {suggestions.map((suggestion, rank) => {
         const paintA = paintsById.get(suggestion.paintAId);
         const paintB = paintsById.get(suggestion.paintBId);
@@ -83,7 +88,7 @@ export function SuggestionList({ index, palette }: SuggestionListProps): ReactEl
                 paintA={paintA}
                 paintB={paintB}
                 targetHex={targetHex}
-                isDifficult={assessment.kind === 'difficult'}
+                isDifficult={isDifficult}
                 onPress={() => openEditor(suggestion)}
               />
             )}

@@ -1,5 +1,4 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { CommonActions, useRoute } from 'expo-router/react-navigation';
+import { useRoute } from 'expo-router/react-navigation';
 import { useEffect, useMemo, useState } from 'react';
 import { useSampleSource } from '@/hooks/use-photos';
 import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
@@ -21,21 +20,14 @@ export function useMixTarget(): MixTarget {
   const storedHex = useSetting('lastTargetHex') ?? DEFAULT_TARGET_HEX;
   const [targetHex, setTargetHex] = useState(storedHex);
 
-  const { target, sampleId } = useLocalSearchParams();
-  const handover = useMemo(() => parseHandoverParams({ target, sampleId }), [target, sampleId]);
+  // Each navigation brings a new `params` object, so the same sample can be handed over again.
+  const { params } = useRoute();
+  const handover = useMemo(() => parseHandoverParams(params), [params]);
   const [acceptedHandover, setAcceptedHandover] = useState<typeof handover>(null);
   if (handover && handover !== acceptedHandover) {
     setAcceptedHandover(handover);
     setTargetHex(handover.target);
   }
-
-  // Clearing the parameters lets the same sample be handed over again. The reset also drops any
-  // earlier copy of this screen, and its editor, from the tab's stack.
-  const navigation = useNavigation();
-  const { key, name } = useRoute();
-  useEffect(() => {
-    if (handover) navigation.dispatch(CommonActions.reset({ routes: [{ key, name }] }));
-  }, [handover, key, name, navigation]);
 
   const { mutate: updateSettings } = useUpdateSettings();
   useEffect(() => {

@@ -22,7 +22,7 @@ import { getPaintHref } from '../routes';
 import { PaintSwatch } from '../shared/paint-swatch';
 import { RatioBar } from '../shared/ratio-bar';
 
-const SWATCH_CLASSES = 'h-11 w-16';
+const SWATCH_CLASSES = 'h-11 w-14';
 
 interface IngredientProps {
   picture: ReactNode;
@@ -34,10 +34,10 @@ interface IngredientProps {
 
 function Ingredient(props: IngredientProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-3 py-1.5">
+    <View className="flex-row items-center gap-2.5 py-1.5">
       {props.picture}
-      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
-        <View className="grow basis-[140px]">
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-1">
+        <View className="grow basis-[116px]">
           <Text variant="bodyMedium">{props.name}</Text>
           {props.caption !== '' && (
             <Text variant="caption" tone={props.captionTone ?? 'muted'}>

@@ -28,7 +28,7 @@ export function MixPreview({ mix, effects }: MixPreviewProps): ReactElement {
         <PaintName name={mix.paintAName} hex={mix.paintAHex} />
         <PaintName name={mix.paintBName} hex={mix.paintBHex} />
         <Text variant="caption" tone="muted">
-          {formatSetting(mix)} · {mix.matchPct}% match
+          {formatSetting(mix)} · {mix.matchPct}%&nbsp;match
         </Text>
       </View>
     </Card>

@@ -1,17 +1,17 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
 import { usePaints } from '@/hooks/use-paints';
 import { useRecipes } from '@/hooks/use-recipes';
-import { ROUTES } from '../routes';
 import { QueryFallback } from '../shared/query-fallback';
 import { SettingsButton } from '../shared/settings-button';
+import { useOpenTab } from '../shared/use-open-tab';
 import { RecipeList } from './recipe-list';
 
 export function MixingBookScreen(): ReactElement {
   const recipes = useRecipes();
   const paints = usePaints();
+  const openTab = useOpenTab();
   const newestRecipe = recipes.data?.at(0);
 
   function renderContent(): ReactElement {
@@ -23,7 +23,7 @@ export function MixingBookScreen(): ReactElement {
         <EmptyState
           illustration="book"
           title="Save a mix to see it here."
-          action={{ title: 'Find a mix', onPress: () => router.navigate(ROUTES.mix) }}
+          action={{ title: 'Find a mix', onPress: () => openTab('mix') }}
         />
       );
     }

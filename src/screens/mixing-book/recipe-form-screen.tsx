@@ -1,5 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
 import { Screen } from '@/components/screen';
 import { suggestRecipeName } from '@/domain/advice/suggest-name';
 import type { MixingModel } from '@/domain/mixing/mixing-model';
@@ -11,15 +11,12 @@ import { usePaints } from '@/hooks/use-paints';
 import { useCreateRecipe, useRecipes, useUpdateRecipe } from '@/hooks/use-recipes';
 import { useMixingModel } from '@/hooks/use-settings';
 import { parseMixParams, parseRecipeId } from '../mix/route-params';
-import { navigateBack, ROUTES, type MixRouteParams } from '../routes';
+import { navigateBack, type MixRouteParams } from '../routes';
 import { NotFoundScreen } from '../shared/not-found-screen';
 import { QueryFallback } from '../shared/query-fallback';
+import { useOpenTab } from '../shared/use-open-tab';
 import { MixPreview } from './mix-preview';
 import { RecipeForm } from './recipe-form';
-
-function returnToMixingBook(): void {
-  router.dismissTo(ROUTES.mixingBook);
-}
 
 /** Returns null if `params` is null or names a paint that is neither stored nor in `recipe`. */
 function resolveSnapshot(
@@ -43,6 +40,8 @@ export function RecipeFormScreen(): ReactElement {
   const model = useMixingModel();
   const { mutateAsync: createRecipe } = useCreateRecipe();
   const { mutateAsync: updateRecipe } = useUpdateRecipe();
+  const openTab = useOpenTab();
+  const returnToMixingBook = useCallback(() => openTab('book'), [openTab]);
 
   if (!recipes.data || !paints.data) {
     return (

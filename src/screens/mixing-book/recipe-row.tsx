@@ -45,11 +45,11 @@ export const RecipeRow = memo(function RecipeRow({
           {paintAName} + {paintBName}
         </Text>
         <Text variant="caption" tone="muted">
-          {formatSetting(recipe)} · {date}
+          {formatSetting(recipe)} · {matchPct}%&nbsp;match
         </Text>
         <View className="flex-row flex-wrap items-center gap-1 pt-0.5">
-          <Text variant="captionMedium" className="pr-1">
-            {matchPct}% match
+          <Text variant="caption" tone="muted" className="pr-1">
+            {date}
           </Text>
           {tags.slice(0, MAX_VISIBLE_TAG_COUNT).map((tag, index) => (
             <Badge key={index} text={tag} />

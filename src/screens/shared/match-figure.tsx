@@ -18,6 +18,7 @@ export const MatchFigure = memo(function MatchFigure({
     <Text
       variant={variant}
       tabular
+      className={isDisplay ? 'min-w-[76px]' : 'min-w-11 text-right'}
       {...(isDisplay && { maxFontSizeMultiplier: MAX_DISPLAY_SCALE })}
     >
       {matchPct}

@@ -20,7 +20,7 @@ export function ResetButton({ best }: { best: MixSetting }): ReactElement {
       title="Reset to best"
       disabled={ratioA === best.ratioA && water === best.water}
       onPress={resetSetting}
-      className="shrink"
+      className="max-w-40"
     />
   );
 }

@@ -31,34 +31,35 @@ function ImprovementContent({
   const bestMix = findBestMix(index, targetHex);
   const paintA = palette.paints.find(({ id }) => id === bestMix?.paintAId);
   const paintB = palette.paints.find(({ id }) => id === bestMix?.paintBId);
-  if (bestMix && paintA && paintB && bestMix.matchPct >= GOOD_MATCH_PCT) {
-    return (
-      <>
-        <Text variant="note" tone="muted">
-          Another pair of your paints comes closer. Tap it to switch.
-        </Text>
-        <SuggestionCard
-          suggestion={bestMix}
-          paintA={paintA}
-          paintB={paintB}
-          targetHex={targetHex}
-          onPress={() => onSelect(bestMix)}
-        />
-      </>
-    );
-  }
+  const isDifficult = !bestMix || bestMix.matchPct < GOOD_MATCH_PCT;
   return (
     <>
-      {bestMix && (
+      {bestMix && paintA && paintB && bestMix.matchPct > pairMatchPct && (
+        <>
+          <Text variant="note" tone="muted">
+            Another pair of your paints comes closer. Tap it to switch.
+          </Text>
+          <SuggestionCard
+            suggestion={bestMix}
+            paintA={paintA}
+            paintB={paintB}
+            targetHex={targetHex}
+            onPress={() => onSelect(bestMix)}
+          />
+        </>
+      )}
+      {isDifficult && bestMix && (
         <Text variant="note">
           A difficult colour. {explainDifficulty(targetHex, bestMix.predictedHex)}
         </Text>
       )}
-      <ImprovementList
-        palette={palette}
-        targetHex={targetHex}
-        currentMatchPct={Math.max(pairMatchPct, bestMix?.matchPct ?? 0)}
-      />
+      {isDifficult && (
+        <ImprovementList
+          palette={palette}
+          targetHex={targetHex}
+          currentMatchPct={Math.max(pairMatchPct, bestMix?.matchPct ?? 0)}
+        />
+      )}
     </>
   );
 }

@@ -59,7 +59,6 @@ export function MixEditor({ params, paints, palettes, recipe }: MixEditorProps):
   return (
     <Screen
       title="Mix editor"
-      subtitle={recipe?.name}
       onBack={navigateBack}
       actions={<ResetButton best={best} />}
       footer={<SaveButtons pair={pair} sampleId={sampleId} recipeId={recipe?.id} />}

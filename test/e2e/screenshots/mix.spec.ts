@@ -1,0 +1,90 @@
+import type { Page } from '@playwright/test';
+import { createPalette } from '@/data/palettes';
+import { seedStudioPalette } from '../../fixtures/create-seeded-services';
+import {
+  DEEP_BLUE_HEX,
+  getEditorUrl,
+  seedWarmPalette,
+  YELLOW_ID,
+} from '../../fixtures/seed-mixing';
+import { capture } from '../support/capture';
+import { openApp, seedBrowser } from '../support/open-app';
+import { test } from '../support/test';
+
+const LONG_NAME_PAINT_IDS = [
+  'ds-sleeping-beauty-turquoise-genuine',
+  'ds-enviro-friendly-yellow-iron-oxide',
+  'generic-pearl-rose',
+  'ds-opera-pink',
+];
+
+const getFirstCard = (page: Page) => page.getByRole('button', { name: /% match, / }).first();
+const click = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name }).first().click();
+
+test('suggestions and the editor', async ({ page }) => {
+  await seedBrowser(page, async (library) => {
+    await seedStudioPalette(library);
+    await seedWarmPalette(library);
+  });
+  await openApp(page, '/mix');
+  await getFirstCard(page).waitFor();
+  await capture(page, 'mix-suggestions', { allSizes: true });
+
+  await page.reload();
+  await click(page, /^Switch palette/);
+  await capture(page, 'mix-palette-sheet');
+  await click(page, 'Close');
+
+  await getFirstCard(page).click();
+  await click(page, 'Less water');
+  await capture(page, 'mix-editor', { allSizes: true });
+  await click(page, /^Swap /);
+  await capture(page, 'mix-editor-swap');
+});
+
+test('a difficult target', async ({ page }) => {
+  await seedBrowser(page, seedWarmPalette);
+  await openApp(page, `/mix?target=${DEEP_BLUE_HEX.slice(1)}`);
+  await getFirstCard(page).waitFor();
+  await capture(page, 'mix-difficult', { allSizes: true });
+
+  await click(page, 'Improve match');
+  await page.getByText('Add to palette').first().waitFor();
+  await capture(page, 'mix-improve-match', { allSizes: true });
+  await click(page, 'Close');
+
+  await getFirstCard(page).click();
+  await page.getByText('Add to palette').last().scrollIntoViewIfNeeded();
+  await capture(page, 'mix-editor-improve-match');
+});
+
+test('long names and specialist paints', async ({ page }) => {
+  await seedBrowser(page, (library) =>
+    createPalette(library, {
+      name: 'The big studio box by the north window',
+      paintIds: LONG_NAME_PAINT_IDS,
+    }),
+  );
+  await openApp(page, '/mix?target=F58FB5');
+  await getFirstCard(page).waitFor();
+  await capture(page, 'mix-long-names', { allSizes: true });
+
+  const [paintAId, , , paintBId] = LONG_NAME_PAINT_IDS;
+  await openApp(page, getEditorUrl({ paintAId, paintBId, target: '8A7FB0', water: '30' }));
+  await capture(page, 'mix-editor-long-names', { allSizes: true });
+  await page
+    .getByText(/^Every match is an estimate/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await capture(page, 'mix-editor-cautions');
+});
+
+test('too few paints', async ({ page }) => {
+  await seedBrowser(page, (library) =>
+    createPalette(library, { name: 'Studio', paintIds: [YELLOW_ID] }),
+  );
+  await openApp(page, '/mix');
+  await page.getByText(/at least 2 paints/).waitFor();
+  await capture(page, 'mix-too-few-paints');
+});
