@@ -27,7 +27,8 @@ interface Wash extends DeltaEVector {
 
 export interface RatioSample {
   ratioA: number;
-  strongestWash: Wash;
+  /** The mix without water. */
+  strongestLab: Lab;
   nearestWash: Wash;
   /** The point of the dilution path that is nearest the target. It lies between two water steps. */
   nearestPoint: DeltaEVector;
@@ -62,6 +63,14 @@ function computeDistance(start: DeltaEVector, end: DeltaEVector): number {
   return sqrt(x * x + y * y + z * z);
 }
 
+/** A rough ΔE at a fraction of the cost: CIEDE2000 about halves differences in a and b. */
+function estimateDeltaE(lab1: Lab, lab2: Lab): number {
+  const lightness = lab2[0] - lab1[0];
+  const a = (lab2[1] - lab1[1]) / 2;
+  const b = (lab2[2] - lab1[2]) / 2;
+  return sqrt(lightness * lightness + a * a + b * b);
+}
+
 /** Returns the point nearest the target on the segment from `nearer` to `farther`. */
 function projectTarget(nearer: DeltaEVector, farther: DeltaEVector): DeltaEVector {
   const x = farther.x - nearer.x;
@@ -80,13 +89,13 @@ export function sampleRatio(
   startWaterIndex: number,
 ): RatioSample {
   model.mixWashes(paintA, paintB, ratioA, WATER_STEPS, scratchLinearRgb);
-  const strongestWash = measureWash(targetLab, 0);
-  let nearestWash = startWaterIndex === 0 ? strongestWash : measureWash(targetLab, startWaterIndex);
+  const strongestLab = convertPackedRgbToLab(readPackedRgb(scratchLinearRgb, 0));
+  let nearestWash = measureWash(targetLab, startWaterIndex);
   let runnerUp = nearestWash;
   for (let direction = -1; direction <= 1; direction += 2) {
     let waterIndex = startWaterIndex + direction;
     for (; waterIndex >= 0 && waterIndex < WATER_COUNT; waterIndex += direction) {
-      const wash = waterIndex === 0 ? strongestWash : measureWash(targetLab, waterIndex);
+      const wash = measureWash(targetLab, waterIndex);
       if (wash.deltaE >= nearestWash.deltaE) {
         if (runnerUp === nearestWash || wash.deltaE < runnerUp.deltaE) runnerUp = wash;
         break;
@@ -96,7 +105,7 @@ export function sampleRatio(
     }
     if (nearestWash.waterIndex !== startWaterIndex) break;
   }
-  return { ratioA, strongestWash, nearestWash, nearestPoint: projectTarget(nearestWash, runnerUp) };
+  return { ratioA, strongestLab, nearestWash, nearestPoint: projectTarget(nearestWash, runnerUp) };
 }
 
 /**
@@ -106,7 +115,7 @@ export function sampleRatio(
 function estimateMinDeltaE(start: RatioSample, end: RatioSample, bendAllowance: number): number {
   const maxCurveLength =
     computeDistance(start.nearestPoint, end.nearestPoint) +
-    bendAllowance * computeDistance(start.strongestWash, end.strongestWash) +
+    bendAllowance * estimateDeltaE(start.strongestLab, end.strongestLab) +
     ROUNDING_ALLOWANCE;
   return (computeLength(start.nearestPoint) + computeLength(end.nearestPoint) - maxCurveLength) / 2;
 }
