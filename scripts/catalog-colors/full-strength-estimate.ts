@@ -6,17 +6,24 @@ import {
 } from '@/domain/color/lab';
 import { convertSpectrumToWideRgb } from '@/domain/mixing/spectral/bands';
 import { decomposeColor } from '@/domain/mixing/spectral/decompose-color';
-import { convertLinearRgbToWideRgb, writeLinearRgb } from '@/domain/mixing/spectral/wide-rgb';
+import {
+  convertLinearRgbToWideRgb,
+  WIDE_RGB_TO_LINEAR_RGB,
+} from '@/domain/mixing/spectral/wide-rgb';
 import type { Paint } from '@/domain/paint';
 import { minimizeCost } from '../../benchmark/accuracy/minimize';
 
 /** Even a black watercolor dries about this light. */
 const MIN_LIGHTNESS = 21;
+/** A transparent paint without black pigment scatters less light, and can dry darker than a black. */
+const MIN_TRANSPARENT_LIGHTNESS = 16;
 /** The reflectance that a full-strength coat keeps in its most absorbed band. */
 const SURFACE_REFLECTANCE = 0.01;
 const MIN_BODY_REFLECTANCE = 0.001;
 
 const WEAK_PIGMENTS = /^(PV14|PV15|PV16|PV49|PBk11)$/;
+/** Prussian blue, whose measured strong coats are L* 10 to 18. */
+const STRONG_PIGMENTS = /^PB27$/;
 const MINERAL_PIGMENTS =
   /^(PY(40|42|43|53|184)|PR(101|102|233)|PB(27|28|29|35|36)|PG(17|18|19|50)|PBr(6|7|11|24)|PBk(6|9|10))$/;
 
@@ -34,6 +41,7 @@ function estimateStrengthMultiple({ pigments, transparency }: Paint, wash: Lab):
   const isWarm = hue < 135 || hue > 335;
 
   if (hasOnly(WEAK_PIGMENTS)) return 10;
+  if (hasOnly(STRONG_PIGMENTS)) return 6;
   if (chroma < 12 && lightness < 55) return 5;
   if (!isWarm) return isMineral ? 4 : 3.2;
   if (isMineral) return transparency === 'opaque' ? 2 : 2.8;
@@ -51,7 +59,9 @@ function estimateFullStrengthLightness(paint: Paint, wash: Lab): number {
   const [washLuminance] = convertLabToLinearRgb([wash[0], 0, 0]);
   const luminance = deepenReflectance(washLuminance, estimateStrengthMultiple(paint, wash));
   const [lightness] = convertLinearRgbToLab([luminance, luminance, luminance]);
-  return Math.max(MIN_LIGHTNESS, lightness);
+  const isTransparent =
+    paint.transparency === 'transparent' && !paint.pigments.some((code) => code.startsWith('PBk'));
+  return Math.max(isTransparent ? MIN_TRANSPARENT_LIGHTNESS : MIN_LIGHTNESS, lightness);
 }
 
 /** Returns `wash` with the K/S of its body multiplied in each band, which also shifts its hue. */
@@ -63,9 +73,11 @@ function deepenWash(wash: Lab, multiple: number): Lab {
   const spectrum = hueSpectrum.map(
     (reflectance) => surface + deepenReflectance(reflectance + whiteContent - surface, multiple),
   );
-  const linearRgb = new Float64Array(3);
-  writeLinearRgb(...convertSpectrumToWideRgb(spectrum), linearRgb, 0);
-  return convertLinearRgbToLab([linearRgb[0], linearRgb[1], linearRgb[2]]);
+  const wideRgb = convertSpectrumToWideRgb(spectrum);
+  const [red, green, blue] = WIDE_RGB_TO_LINEAR_RGB.map(
+    (row) => row[0] * wideRgb[0] + row[1] * wideRgb[1] + row[2] * wideRgb[2],
+  );
+  return convertLinearRgbToLab([red, green, blue]);
 }
 
 /** Returns `wash`, deepened until it has the lightness of `paint` at full strength. */

@@ -87,6 +87,7 @@ describe('the Classic 12 starter set', () => {
     ['light gray', '#C0C0C0'],
     ['middle gray', '#808080'],
     ['near-black', '#1A1A1A'],
+    ['black', '#111111'],
   ])('matches %s (%s) at 80%% or more', (_, targetHex) => {
     expect(findSuggestions(index, targetHex)[0].matchPct).toBeGreaterThanOrEqual(80);
   });

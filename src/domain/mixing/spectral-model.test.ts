@@ -26,8 +26,9 @@ const paintArbitrary = fc
   .tuple(
     fc.oneof(hexArbitrary, fc.constantFrom(...CORNER_HEXES)),
     fc.constantFrom(...TRANSPARENCIES),
+    fc.subarray(['PB27', 'PBk6', 'PY3']),
   )
-  .map(([hex, transparency]) => createPaint(hex, { transparency }));
+  .map(([hex, transparency, pigments]) => createPaint(hex, { transparency, pigments }));
 
 const mixArbitrary = fc.record({
   paintA: paintArbitrary,
@@ -120,6 +121,14 @@ test('an opaque paint takes over a mix more than a transparent one of the same c
     ).lightness;
   };
   expect(predictLightness('opaque')).toBeGreaterThan(predictLightness('transparent'));
+});
+
+test('a near-black Prussian blue mixes with white to a blue, not a violet', () => {
+  const paintA = createPaint('#1C1B21', { pigments: ['PB27'] });
+  const paintB = createPaint('#EAE5D8', { transparency: 'semi' });
+  const { hue } = convertHexToLch(predictMix({ paintA, paintB, ratioA: 35, water: 0 }));
+  expect(hue).toBeGreaterThan(245);
+  expect(hue).toBeLessThan(285);
 });
 
 describe('the best match of pure yellow and pure blue for #4C8C3A', () => {

@@ -1,21 +1,35 @@
 import { convertHexToLinearRgb } from '../../color/srgb';
-import { PAPER_HEX } from '../mix-settings';
+import { PAPER_HEX, WATER_RANGE } from '../mix-settings';
 import type { PreparedPaint } from '../mixing-model';
 import { BAND_COUNT, BLUE_WEIGHTS, GREEN_WEIGHTS, RED_WEIGHTS } from './bands';
-import { GAIN_INDEX, SCATTERING_INDEX, SURFACE_INDEX } from './prepare-paint';
-import { convertLinearRgbToWideRgb, writeLinearRgb } from './wide-rgb';
+import {
+  BRONZING_INDEX,
+  CHROMA_GAIN_INDEX,
+  GAIN_INDEX,
+  SCATTERING_INDEX,
+  SURFACE_INDEX,
+} from './prepare-paint';
+import { convertLinearRgbToWideRgb, WIDE_RGB_TO_LINEAR_RGB } from './wide-rgb';
 
 const [PAPER_RED, PAPER_GREEN, PAPER_BLUE] = convertLinearRgbToWideRgb(
   convertHexToLinearRgb(PAPER_HEX),
 );
 
-// Hermes would otherwise look up the global `Math` on each call.
-const { cbrt, min, sqrt } = Math;
+// On Hermes, applying the matrix inline is faster than a call per wash.
+const [RED_FROM_RED, RED_FROM_GREEN, RED_FROM_BLUE] = WIDE_RGB_TO_LINEAR_RGB[0];
+const [GREEN_FROM_RED, GREEN_FROM_GREEN, GREEN_FROM_BLUE] = WIDE_RGB_TO_LINEAR_RGB[1];
+const [BLUE_FROM_RED, BLUE_FROM_GREEN, BLUE_FROM_BLUE] = WIDE_RGB_TO_LINEAR_RGB[2];
 
-/** The fraction of the way to bare paper per percent of water: water 90 is still a clear tint. */
-const DILUTION_PER_PERCENT = 0.0091;
+// Hermes would otherwise look up the global `Math` on each call.
+const { cbrt, max, min, sqrt } = Math;
+
+const MAX_WATER = WATER_RANGE.max;
+/** The fraction of the distance from the paper to the mix that remains at `MAX_WATER`. */
+const TINT_STRENGTH = 0.18;
 /** Keeps each diluted channel clear of 0, where a trace of color would decide the hue of a tint. */
-const BASE_MARGIN = 0.007;
+const BASE_MARGIN = 0.003;
+/** Avoids a division by 0 for a mix whose three channels are equal. */
+const EPSILON = 1e-9;
 
 /**
  * Implements `MixingModel.mixWashes`. This is the inner loop of the mix index, so it holds each
@@ -43,39 +57,64 @@ export function mixSpectralWashes(
   let bodyBlue = 0;
   for (let band = 0; band < BAND_COUNT; band++) {
     const kOverS = weightA * paintA[band] + weightB * paintB[band];
-    const reflectance = gain * (1 + kOverS - sqrt(kOverS * (kOverS + 2)));
+    const reflectance = 1 + kOverS - sqrt(kOverS * (kOverS + 2));
     bodyRed += RED_WEIGHTS[band] * reflectance;
     bodyGreen += GREEN_WEIGHTS[band] * reflectance;
     bodyBlue += BLUE_WEIGHTS[band] * reflectance;
   }
+  bodyRed *= gain;
+  bodyGreen *= gain;
+  bodyBlue *= gain;
 
   // Water acts on the reflectance above `base`, in cube roots, where equal steps look equal.
   const base = surface + min(0, bodyRed, bodyGreen, bodyBlue) - BASE_MARGIN;
-  const paperRed = PAPER_RED - base;
+  // Bronzing is surface reflection in the red channel only.
+  const redBase = base + shareA * paintA[BRONZING_INDEX] + shareB * paintB[BRONZING_INDEX];
+  const paperRed = PAPER_RED - redBase;
   const paperGreen = PAPER_GREEN - base;
   const paperBlue = PAPER_BLUE - base;
   const mixRed = cbrt((surface + bodyRed - base) / paperRed);
   const mixGreen = cbrt((surface + bodyGreen - base) / paperGreen);
   const mixBlue = cbrt((surface + bodyBlue - base) / paperBlue);
 
-  // The most absorbed channel clears evenly and the others sooner, which keeps a wash as saturated
-  // as real paint. Averaging each rate with 1 limits the drift in hue that this causes.
   const darkestMix = min(mixRed, mixGreen, mixBlue);
-  const redRate = (1 + mixRed / darkestMix) / 2;
-  const greenRate = (1 + mixGreen / darkestMix) / 2;
-  const blueRate = (1 + mixBlue / darkestMix) / 2;
+  const lightestMix = max(mixRed, mixGreen, mixBlue);
+  const chromaGain = shareA * paintA[CHROMA_GAIN_INDEX] + shareB * paintB[CHROMA_GAIN_INDEX];
+
+  // The tint is the wash at the most water. Its darkest and lightest channels set its chroma.
+  const darkestTint = 1 - TINT_STRENGTH * (1 - darkestMix);
+  const lightestTint =
+    1 - (TINT_STRENGTH * (1 - lightestMix)) / (1 + chromaGain * (lightestMix / darkestMix - 1));
+  // The middle channel keeps its relative position between those two, and so the tint keeps the
+  // hue. In roots alone, blues would turn cyan; in their squares, oranges would turn pink.
+  const darkestPosition = darkestMix * (1 + darkestMix);
+  const tintSlope =
+    (lightestTint - darkestTint) / (lightestMix * (1 + lightestMix) - darkestPosition + EPSILON);
+  const tintOffset = darkestTint - tintSlope * darkestPosition;
+  const redRise = tintOffset + tintSlope * mixRed * (1 + mixRed) - mixRed;
+  const greenRise = tintOffset + tintSlope * mixGreen * (1 + mixGreen) - mixGreen;
+  const blueRise = tintOffset + tintSlope * mixBlue * (1 + mixBlue) - mixBlue;
+
+  // The darkest channel rises linearly to the tint, and the others along a parabola above that
+  // line. This gives medium washes the chroma and the shift in hue of real paint.
+  const redCurvature = chromaGain * (1 - mixRed) * (1 - darkestMix / mixRed);
+  const greenCurvature = chromaGain * (1 - mixGreen) * (1 - darkestMix / mixGreen);
+  const blueCurvature = chromaGain * (1 - mixBlue) * (1 - darkestMix / mixBlue);
 
   for (let index = 0, count = waters.length; index < count; index++) {
-    const dilution = waters[index] * DILUTION_PER_PERCENT;
-    const waterPerPaint = dilution / (1 - dilution);
-    // Each root is a weighted mean of the mix's and the paper's, which is 1.
-    const redRoot = (mixRed + waterPerPaint * redRate) / (1 + waterPerPaint * redRate);
-    const greenRoot = (mixGreen + waterPerPaint * greenRate) / (1 + waterPerPaint * greenRate);
-    const blueRoot = (mixBlue + waterPerPaint * blueRate) / (1 + waterPerPaint * blueRate);
-    const red = base + paperRed * redRoot * redRoot * redRoot;
+    const dilution = waters[index] / MAX_WATER;
+    const concentration = 1 - dilution;
+    const redRoot = mixRed + dilution * (redRise + concentration * redCurvature);
+    const greenRoot = mixGreen + dilution * (greenRise + concentration * greenCurvature);
+    const blueRoot = mixBlue + dilution * (blueRise + concentration * blueCurvature);
+    const red = redBase + paperRed * redRoot * redRoot * redRoot;
     const green = base + paperGreen * greenRoot * greenRoot * greenRoot;
     const blue = base + paperBlue * blueRoot * blueRoot * blueRoot;
 
-    writeLinearRgb(red, green, blue, linearRgb, 3 * index);
+    const offset = 3 * index;
+    linearRgb[offset] = RED_FROM_RED * red + RED_FROM_GREEN * green + RED_FROM_BLUE * blue;
+    linearRgb[offset + 1] =
+      GREEN_FROM_RED * red + GREEN_FROM_GREEN * green + GREEN_FROM_BLUE * blue;
+    linearRgb[offset + 2] = BLUE_FROM_RED * red + BLUE_FROM_GREEN * green + BLUE_FROM_BLUE * blue;
   }
 }

@@ -13,9 +13,9 @@ export interface SpectralParameters {
 
 /** The output of `npm run fit:model`, on all measured mixes. */
 export const FITTED_PARAMETERS: SpectralParameters = {
-  maxSurfaceReflectance: 0.0847,
-  maxSurfaceShare: 0.893,
-  minBodyReflectance: 0.000368,
-  opaqueScattering: 2.89,
-  darknessExponent: 0.25,
+  maxSurfaceReflectance: 0.0514,
+  maxSurfaceShare: 0.924,
+  minBodyReflectance: 0.000238,
+  opaqueScattering: 2.72,
+  darknessExponent: 0.281,
 };

@@ -2,7 +2,9 @@ import { convertLabToLch, convertLinearRgbToLab } from '../../color/lab';
 import { convertHexToLinearRgb, type Rgb } from '../../color/srgb';
 import type { MixablePaint, PreparedPaint } from '../mixing-model';
 import { BAND_COUNT } from './bands';
+import { estimateBronzing } from './bronzing';
 import { decomposeColor } from './decompose-color';
+import { estimateGamutClipping } from './gamut-clipping';
 import type { SpectralParameters } from './parameters';
 import { convertLinearRgbToWideRgb } from './wide-rgb';
 
@@ -10,6 +12,8 @@ import { convertLinearRgbToWideRgb } from './wide-rgb';
 export const SCATTERING_INDEX = BAND_COUNT;
 export const SURFACE_INDEX = BAND_COUNT + 1;
 export const GAIN_INDEX = BAND_COUNT + 2;
+export const CHROMA_GAIN_INDEX = BAND_COUNT + 3;
+export const BRONZING_INDEX = BAND_COUNT + 4;
 
 const OPACITIES = { transparent: 0, semi: 0.5, opaque: 1 } as const;
 const MAX_BODY_REFLECTANCE = 0.95;
@@ -20,6 +24,8 @@ const MAX_PIGMENT_CHROMA = 100;
 const EXCESS_CHROMA_SCALE = 20;
 /** About the least that a dry coat reflects in any band. */
 const MIN_WHITE_CONTENT = 0.01;
+/** How much sooner than its darkest channel a wash's other channels clear. 0 is at the same rate. */
+const BASE_CHROMA_GAIN = 0.7;
 
 /**
  * Returns 1 for a color that a pigment can have, falling toward 0 beyond that. Read literally, a
@@ -51,13 +57,15 @@ function estimateSurfaceReflectance(
   );
 }
 
-/** Splits a paint's color into `surface + gain * body`, where only the body mixes by Kubelka-Munk. */
+/** Splits a paint's color into `surface + bronzing + gain * body`. Only the body has a K/S. */
 export function prepareSpectralPaint(
   paint: MixablePaint,
   parameters: SpectralParameters,
 ): PreparedPaint {
   const linearRgb = convertHexToLinearRgb(paint.hex);
-  const { whiteContent, hueSpectrum } = decomposeColor(convertLinearRgbToWideRgb(linearRgb));
+  const [red, green, blue] = convertLinearRgbToWideRgb(linearRgb);
+  const bronzing = estimateBronzing(paint.pigments, [red, green, blue]);
+  const { whiteContent, hueSpectrum } = decomposeColor([red - bronzing, green, blue]);
   const plausibility = computePlausibility(linearRgb);
   const surface = estimateSurfaceReflectance(whiteContent, plausibility, parameters);
   const body = hueSpectrum.map((reflectance) => reflectance + whiteContent - surface);
@@ -68,12 +76,14 @@ export function prepareSpectralPaint(
   );
   const meanKOverS = kOverS.reduce((sum, value) => sum + value) / BAND_COUNT;
 
-  const prepared = new Float64Array(GAIN_INDEX + 1);
+  const prepared = new Float64Array(BRONZING_INDEX + 1);
   prepared.set(kOverS);
   prepared[SCATTERING_INDEX] =
     (plausibility * parameters.opaqueScattering ** OPACITIES[paint.transparency]) /
     (meanKOverS + K_OVER_S_OFFSET) ** parameters.darknessExponent;
   prepared[SURFACE_INDEX] = surface;
   prepared[GAIN_INDEX] = gain;
+  prepared[CHROMA_GAIN_INDEX] = BASE_CHROMA_GAIN * (1 + estimateGamutClipping(linearRgb));
+  prepared[BRONZING_INDEX] = bronzing;
   return prepared;
 }

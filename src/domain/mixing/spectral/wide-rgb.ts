@@ -12,15 +12,9 @@ export function convertLinearRgbToWideRgb([red, green, blue]: Rgb): Rgb {
   ];
 }
 
-/** Writes the linear sRGB of a wide RGB color to `linearRgb[offset]` onward, without clamping. */
-export function writeLinearRgb(
-  red: number,
-  green: number,
-  blue: number,
-  linearRgb: Float64Array,
-  offset: number,
-): void {
-  linearRgb[offset] = 1.66049099 * red - 0.58764114 * green - 0.07284986 * blue;
-  linearRgb[offset + 1] = -0.12455047 * red + 1.13289989 * green - 0.00834942 * blue;
-  linearRgb[offset + 2] = -0.01815077 * red - 0.1005789 * green + 1.11872966 * blue;
-}
+/** The inverse conversion. Its rows give linear sRGB red, green and blue, without clamping. */
+export const WIDE_RGB_TO_LINEAR_RGB: readonly Rgb[] = [
+  [1.66049099, -0.58764114, -0.07284986],
+  [-0.12455047, 1.13289989, -0.00834942],
+  [-0.01815077, -0.1005789, 1.11872966],
+];
