@@ -20,7 +20,7 @@ const MAX_IMPROVEMENT_COUNT = 3;
 const MIN_GAIN_PCT = 5;
 
 /** Tuned against the exhaustive search. The RGB model's mixes change more abruptly with the ratio. */
-const BEND_FACTORS: Record<MixingModelId, number> = { spectral: 2.6, rgb: 5.5 };
+const BEND_FACTORS: Record<MixingModelId, number> = { spectral: 2.6, rgb: 8 };
 
 export interface ImprovementQuery {
   palettePaints: readonly Paint[];

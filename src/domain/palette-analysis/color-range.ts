@@ -38,7 +38,7 @@ export interface PaintAddition extends MixableRange {
 export interface ColorRange extends MixableRange {
   /** Null if the palette reaches every everyday color. */
   weakestArea: WeakestArea | null;
-  /** Up to three, best first. Empty if no catalog paint reaches a further everyday color. */
+  /** Up to three, best first. Empty if no paint that reaches a further everyday color is found. */
   additions: PaintAddition[];
   nearDuplicates: NearDuplicate[];
 }

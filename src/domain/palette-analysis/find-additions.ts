@@ -2,7 +2,7 @@ import { convertHexToLab } from '../color/lab';
 import { getMaxDeltaE, GOOD_MATCH_PCT } from '../mixing/match';
 import type { MixIndex } from '../mixing/mix-index';
 import { RATIO_STEPS, WATER_STEPS } from '../mixing/mix-settings';
-import { buildColorGrid, createGridEntries, setGridEntries } from '../mixing/search/color-grid';
+import { buildColorGrid, createGridEntries, setGridEntries, type ColorGrid } from '../mixing/search/color-grid';
 import { computePairColors } from '../mixing/search/pair-colors';
 import { searchColorGridInSteps } from '../mixing/search/search-color-grid';
 import type { Paint } from '../paint';
@@ -11,13 +11,14 @@ import { areNearDuplicates } from './near-duplicates';
 
 const MAX_ADDITION_COUNT = 3;
 const SHORTLIST_LENGTH = 16;
+/** A coarse setting with this match may have a neighbor that reaches `GOOD_MATCH_PCT`. */
+const NEAR_MISS_PCT = 72;
 
 interface Sampling {
   ratios: readonly number[];
   waters: readonly number[];
 }
 
-/** Ranks the whole catalog at a fraction of the cost. The shortlist then gets every setting. */
 const COARSE_SAMPLING: Sampling = { ratios: [30, 65, 90], waters: [0, 20, 40, 60] };
 const FULL_SAMPLING: Sampling = { ratios: RATIO_STEPS, waters: WATER_STEPS };
 
@@ -27,13 +28,12 @@ export interface Addition {
   gainedCount: number;
 }
 
-/** Returns the candidates that reach any of `missedHexes`, those that reach the most first. */
-function* rankCandidates(
+/** Returns a grid with one group for each candidate: its mixes with every palette paint. */
+function* buildCandidateGrid(
   { paints, model }: MixIndex,
   candidates: readonly Paint[],
-  missedHexes: readonly string[],
   { ratios, waters }: Sampling,
-): Task<Addition[]> {
+): Task<ColorGrid> {
   const colorsPerPair = ratios.length * waters.length;
   const groupSize = paints.length * colorsPerPair;
   const entries = createGridEntries(candidates.length * groupSize);
@@ -42,24 +42,47 @@ function* rankCandidates(
     for (const paintB of paints) {
       setGridEntries(entries, computePairColors({ paintA, paintB }, model, ratios, waters), offset);
       offset += colorsPerPair;
-      yield (0.6 * offset) / entries.colors.length;
+      yield (0.85 * offset) / entries.colors.length;
     }
   }
-  const grid = yield* scaleProgress(buildColorGrid(entries, groupSize), 0.6, 0.7);
+  return yield* scaleProgress(buildColorGrid(entries, groupSize), 0.85, 1);
+}
 
-  const limits = { maxDeltaE: getMaxDeltaE(GOOD_MATCH_PCT), acceptsFirstMatch: true };
-  const searches = mapWithTasks(missedHexes, (hex) =>
-    searchColorGridInSteps(grid, convertHexToLab(hex), limits),
-  );
+/** Returns the candidates that match any of `hexes` at `minMatchPct`, those with the most first. */
+function* rankCandidates(
+  grid: ColorGrid,
+  candidates: readonly Paint[],
+  hexes: readonly string[],
+  minMatchPct: number,
+): Task<Addition[]> {
+  const limits = { maxDeltaE: getMaxDeltaE(minMatchPct), acceptsFirstMatch: true };
   const additions = candidates.map((paint) => ({ paint, gainedCount: 0 }));
-  for (const matches of yield* scaleProgress(searches, 0.7, 1)) {
-    for (const { colorIndex } of matches)
-      additions[Math.floor(colorIndex / groupSize)].gainedCount++;
+  yield* mapWithTasks(hexes, function* (hex) {
+    const matches = yield* searchColorGridInSteps(grid, convertHexToLab(hex), limits);
+    for (const { colorIndex } of matches) {
+      additions[Math.floor(colorIndex / grid.groupSize)].gainedCount++;
+    }
     yield 1;
-  }
+  });
   return additions
     .filter((addition) => addition.gainedCount > 0)
     .sort((first, second) => second.gainedCount - first.gainedCount);
+}
+
+/** Ranks every candidate from a few settings of each pair, and returns the most promising. */
+function* createShortlist(
+  index: MixIndex,
+  candidates: readonly Paint[],
+  missedHexes: readonly string[],
+): Task<Paint[]> {
+  const grid = yield* scaleProgress(buildCandidateGrid(index, candidates, COARSE_SAMPLING), 0, 0.7);
+  const rankAt = (minMatchPct: number): Task<Addition[]> =>
+    rankCandidates(grid, candidates, missedHexes, minMatchPct);
+  const ranking = yield* scaleProgress(rankAt(GOOD_MATCH_PCT), 0.7, 1);
+  if (ranking.length < SHORTLIST_LENGTH) {
+    ranking.push(...(yield* scaleProgress(rankAt(NEAR_MISS_PCT), 1, 1)));
+  }
+  return [...new Set(ranking.map((addition) => addition.paint))].slice(0, SHORTLIST_LENGTH);
 }
 
 /**
@@ -72,23 +95,13 @@ export function* findAdditions(
   missedHexes: readonly string[],
 ): Task<Addition[]> {
   if (missedHexes.length === 0 || index.paints.length === 0) return [];
-  const estimates = yield* scaleProgress(
-    rankCandidates(index, candidates, missedHexes, COARSE_SAMPLING),
-    0,
-    0.7,
-  );
-  const shortlist = estimates.slice(0, SHORTLIST_LENGTH).map((addition) => addition.paint);
-  const ranking = yield* scaleProgress(
-    rankCandidates(index, shortlist, missedHexes, FULL_SAMPLING),
-    0.7,
-    1,
-  );
+  const shortlist = yield* scaleProgress(createShortlist(index, candidates, missedHexes), 0, 0.65);
+  const grid = yield* scaleProgress(buildCandidateGrid(index, shortlist, FULL_SAMPLING), 0.65, 0.85);
+  const ranking = yield* scaleProgress(rankCandidates(grid, shortlist, missedHexes, GOOD_MATCH_PCT), 0.85, 1);
 
   const additions: Addition[] = [];
   for (const addition of ranking) {
-    const isDistinct = additions.every(
-      ({ paint }) => !areNearDuplicates(paint, addition.paint, index.model),
-    );
+    const isDistinct = additions.every(({ paint }) => !areNearDuplicates(paint, addition.paint, index.model));
     if (isDistinct) additions.push(addition);
     if (additions.length === MAX_ADDITION_COUNT) break;
   }

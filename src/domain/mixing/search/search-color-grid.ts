@@ -15,6 +15,7 @@ import {
 const ROUNDING_MARGIN = 1e-6;
 /** Indexed by the low three bits of each channel, so that neighboring colors never collide. */
 const CACHE_SIZE = 512;
+const VISITS_PER_STEP = 8;
 
 interface PendingNode {
   node: GridNode;
@@ -151,6 +152,8 @@ export function* searchColorGridInSteps(
   limits: RankingLimits,
 ): Task<ColorMatch[]> {
   const search = startSearch(grid, targetLab, limits);
-  while (visitNextNode(search)) yield 0;
+  for (let visitCount = 1; visitNextNode(search); visitCount++) {
+ if (visitCount % VISITS_PER_STEP === 0) yield 0;
+}
   return search.ranking.listMatches();
 }
