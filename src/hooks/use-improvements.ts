@@ -6,7 +6,7 @@ import { useBackgroundTask, type TaskStatus } from './use-background-task';
 import { useCatalogPaints } from './use-paints';
 import { useMixingModel } from './use-settings';
 
-export interface ImprovementsTask extends TaskStatus {
+interface ImprovementsTask extends TaskStatus {
   /** Null until the search for this query ends. Empty if no paint improves the match enough. */
   improvements: Suggestion[] | null;
 }

@@ -11,7 +11,7 @@ import { useMixingModel } from './use-settings';
 
 const TASK_NAME = 'mixIndex';
 
-export interface MixIndexTask extends TaskStatus {
+interface MixIndexTask extends TaskStatus {
   /** Null until the index for exactly these paints and the current model is ready. */
   index: MixIndex | null;
 }

@@ -13,7 +13,7 @@ import { useCatalogPaints } from './use-paints';
  * `useBackgroundTask` for a computation on the index of `paints`, which is added to `key`. Does
  * nothing with fewer than two paints. Progress stays at 0 while the index builds.
  */
-export function useMixIndexTask<Result>(
+function useMixIndexTask<Result>(
   paints: readonly Paint[] | undefined,
   key: TaskKey,
   run: ((index: MixIndex, options: TaskOptions) => Promise<Result>) | null,

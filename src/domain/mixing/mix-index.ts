@@ -34,7 +34,7 @@ export interface MixTaskOptions extends TaskOptions {
   model?: MixingModel;
 }
 
-export interface MixIndexOptions extends MixTaskOptions {
+interface MixIndexOptions extends MixTaskOptions {
   /** Pairs that this index holds for the same model are copied instead of mixed. */
   previousIndex?: MixIndex;
 }

@@ -2,7 +2,12 @@ import { convertHexToLab } from '../color/lab';
 import { getMaxDeltaE, GOOD_MATCH_PCT } from '../mixing/match';
 import type { MixIndex } from '../mixing/mix-index';
 import { RATIO_STEPS, WATER_STEPS } from '../mixing/mix-settings';
-import { buildColorGrid, createGridEntries, setGridEntries, type ColorGrid } from '../mixing/search/color-grid';
+import {
+  buildColorGrid,
+  createGridEntries,
+  setGridEntries,
+  type ColorGrid,
+} from '../mixing/search/color-grid';
 import { computePairColors } from '../mixing/search/pair-colors';
 import { searchColorGridInSteps } from '../mixing/search/search-color-grid';
 import type { Paint } from '../paint';
@@ -22,7 +27,7 @@ interface Sampling {
 const COARSE_SAMPLING: Sampling = { ratios: [30, 65, 90], waters: [0, 20, 40, 60] };
 const FULL_SAMPLING: Sampling = { ratios: RATIO_STEPS, waters: WATER_STEPS };
 
-export interface Addition {
+interface Addition {
   paint: Paint;
   /** How many of the missed colors the palette reaches with this paint added. */
   gainedCount: number;
@@ -96,12 +101,22 @@ export function* findAdditions(
 ): Task<Addition[]> {
   if (missedHexes.length === 0 || index.paints.length === 0) return [];
   const shortlist = yield* scaleProgress(createShortlist(index, candidates, missedHexes), 0, 0.65);
-  const grid = yield* scaleProgress(buildCandidateGrid(index, shortlist, FULL_SAMPLING), 0.65, 0.85);
-  const ranking = yield* scaleProgress(rankCandidates(grid, shortlist, missedHexes, GOOD_MATCH_PCT), 0.85, 1);
+  const grid = yield* scaleProgress(
+    buildCandidateGrid(index, shortlist, FULL_SAMPLING),
+    0.65,
+    0.85,
+  );
+  const ranking = yield* scaleProgress(
+    rankCandidates(grid, shortlist, missedHexes, GOOD_MATCH_PCT),
+    0.85,
+    1,
+  );
 
   const additions: Addition[] = [];
   for (const addition of ranking) {
-    const isDistinct = additions.every(({ paint }) => !areNearDuplicates(paint, addition.paint, index.model));
+    const isDistinct = additions.every(
+      ({ paint }) => !areNearDuplicates(paint, addition.paint, index.model),
+    );
     if (isDistinct) additions.push(addition);
     if (additions.length === MAX_ADDITION_COUNT) break;
   }

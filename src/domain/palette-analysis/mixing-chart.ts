@@ -22,7 +22,7 @@ export interface ChartCell {
   hex: string;
 }
 
-export interface PairGrid {
+interface PairGrid {
   /** `rows[i][j]` is the mix at `RATIO_STEPS[i]` and `WATER_STEPS[j]`. */
   rows: ChartCell[][];
   /** The cell of `rows` that is nearest gray, or null if the pair makes no gray. */

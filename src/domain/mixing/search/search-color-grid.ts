@@ -153,7 +153,7 @@ export function* searchColorGridInSteps(
 ): Task<ColorMatch[]> {
   const search = startSearch(grid, targetLab, limits);
   for (let visitCount = 1; visitNextNode(search); visitCount++) {
- if (visitCount % VISITS_PER_STEP === 0) yield 0;
-}
+    if (visitCount % VISITS_PER_STEP === 0) yield 0;
+  }
   return search.ranking.listMatches();
 }

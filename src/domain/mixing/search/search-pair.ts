@@ -34,7 +34,7 @@ export interface RatioSample {
   nearestPoint: DeltaEVector;
 }
 
-export interface PairQuery {
+interface PairQuery {
   model: MixingModel;
   paintA: PreparedPaint;
   paintB: PreparedPaint;
