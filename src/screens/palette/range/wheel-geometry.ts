@@ -3,7 +3,7 @@ import type { Outline, WheelPoint } from '@/domain/palette-analysis/range-outlin
 /** The CIELAB hue at the top of the wheel, where painters expect yellow. Red follows clockwise. */
 const TOP_HUE = 95;
 /** The chroma at the edge of the disc: that of the brightest yellows. */
-export const EDGE_CHROMA = 100;
+const EDGE_CHROMA = 100;
 /** Below 1, so that the muted colors in which most mixes lie get more of the disc. */
 const CHROMA_EXPONENT = 0.65;
 
