@@ -10,7 +10,7 @@ interface Point {
   y: number;
 }
 
-/** Longer than the grid's drag delay and a long press. */
+/** Longer than the grid's drag delay and its animations. */
 const HOLD_MS = 900;
 const MOVE_STEP_COUNT = 12;
 
@@ -109,11 +109,11 @@ test('a first-time painter reaches a suggestion in two taps', async ({ page }) =
 test('a long press on a palette opens its options', async ({ page }) => {
   await seedBrowser(page, (library) => createPalette(library, { name: 'Studio' }));
   await openApp(page);
-  const touch = await startTouch(page, await getCenter(getTile(page, 'Studio')));
+  // A mouse, because headless Chromium ends even a long touch with a click on what is then under it.
+  await getTile(page, 'Studio').hover();
+  await page.mouse.down();
   await expect(page.getByRole('button', { name: 'Rename' })).toBeVisible();
-  // The browser turns a touch shorter than its own long press into a click on the sheet's backdrop.
-  await page.waitForTimeout(HOLD_MS);
-  await touch.release();
+  await page.mouse.up();
   await page.getByRole('button', { name: 'Rename' }).tap();
   await expect(page.getByLabel('Palette name')).toHaveValue('Studio');
 });

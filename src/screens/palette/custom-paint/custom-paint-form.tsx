@@ -1,7 +1,6 @@
 import { useFormik } from 'formik';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
@@ -42,8 +41,8 @@ interface CustomPaintFormProps {
 export function CustomPaintForm({ paint, onSave }: CustomPaintFormProps): ReactElement {
   const showToast = useShowToast();
   const { save, isSaving, nameError, saveError, clearError } = useSave();
-  const nameInput = useRef<TextInput>(null);
-  const pigmentsInput = useRef<TextInput>(null);
+  const nameInput = useRef<ComponentRef<typeof TextField>>(null);
+  const pigmentsInput = useRef<ComponentRef<typeof TextField>>(null);
   const [isDeleting, setIsDeleting] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
 

@@ -26,6 +26,7 @@ const SECTIONS = [
 
 /** The header's width outside its title: margins, back button and toggle. */
 const HEADER_CONTROLS_WIDTH = 180;
+const MAX_HEADER_WIDTH = 720;
 /** The mean advance of a character in the large title, in points. */
 const LARGE_TITLE_CHARACTER_WIDTH = 16;
 
@@ -41,7 +42,7 @@ function PaletteDetail({ palette, onShowOptions }: PaletteDetailProps): ReactEle
     (countCharacters(palette.name) * LARGE_TITLE_CHARACTER_WIDTH + HEADER_CONTROLS_WIDTH) *
     fontScale;
   // A long name gets the whole header, and the summary and toggle move to a row below it.
-  const isSingleRow = singleRowWidth <= width;
+  const isSingleRow = singleRowWidth <= Math.min(width, MAX_HEADER_WIDTH);
   const summary = describePaints(palette.paints);
   const toggle = <ActiveToggle palette={palette} />;
 

@@ -49,7 +49,7 @@ export function PaletteListScreen(): ReactElement {
             <EmptyState
               illustration="palette"
               title="No palettes yet"
-              message="Gather the paints you own, and see what they can mix."
+              message="See what the paints you own can mix."
               action={{ title: 'New palette', onPress: () => setIsCreating(true) }}
             />
             <StarterPalettes onCreated={openPalette} />
