@@ -1,16 +1,29 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Text } from '@/components/text';
 import type { Paint } from '@/domain/paint';
 import type { Palette } from '@/domain/palette';
+import { usePaints } from '@/hooks/use-paints';
 import { useAddPalettePaints } from '@/hooks/use-palettes';
 import { StarterSetList } from '../starter-set-list';
 import { PaintGrid } from './paint-grid';
 import { PaintSheet } from './paint-sheet';
 import { usePaintEdits } from './use-paint-edits';
+
+/**
+ * Returns `palette.paints` as objects that keep their identity when they change position, so that
+ * a move or a removal does not render the tiles after it again.
+ */
+function useStablePaints({ paints }: Palette): Paint[] {
+  const { data: allPaints } = usePaints();
+  return useMemo(() => {
+    const paintsById = new Map(allPaints?.map((paint) => [paint.id, paint]));
+    return paints.map((paint) => paintsById.get(paint.id) ?? paint);
+  }, [allPaints, paints]);
+}
 
 interface PalettePaintsProps {
   palette: Palette;
@@ -19,6 +32,7 @@ interface PalettePaintsProps {
 
 /** The Paints section of Palette detail. */
 export function PalettePaints({ palette, onShowOptions }: PalettePaintsProps): ReactElement {
+  const paints = useStablePaints(palette);
   const edits = usePaintEdits(palette);
   const addition = useAddPalettePaints();
   const [selectedPaintId, setSelectedPaintId] = useState<string | null>(null);
@@ -35,7 +49,7 @@ export function PalettePaints({ palette, onShowOptions }: PalettePaintsProps): R
     />
   );
 
-  if (palette.paints.length === 0) {
+  if (paints.length === 0) {
     return (
       <ScrollView contentContainerClassName="gap-4 px-5 pb-4">
         <EmptyState
@@ -54,7 +68,7 @@ export function PalettePaints({ palette, onShowOptions }: PalettePaintsProps): R
   return (
     <>
       <PaintGrid
-        paints={palette.paints}
+        paints={paints}
         onSelect={selectPaint}
         onReorder={edits.reorderPaints}
         onMove={edits.movePaint}
