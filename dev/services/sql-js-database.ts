@@ -4,7 +4,7 @@ import type { Database, SqlRow } from '@/services/database';
 
 const WRITE_STATEMENT = /^\s*(insert|update|delete|create|alter|drop|pragma user_version =)/i;
 
-export interface SqlJsDatabase extends Database {
+interface SqlJsDatabase extends Database {
   /** Returns the database file. Rolls back a transaction that is open, as a killed app would. */
   exportBytes(): Uint8Array;
 }

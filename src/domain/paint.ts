@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const TRANSPARENCIES = ['transparent', 'semi', 'opaque'] as const;
 export const STAINING_LEVELS = ['low', 'medium', 'high'] as const;
-export const SPECIAL_TYPES = ['none', 'iridescent', 'pearlescent'] as const;
+const SPECIAL_TYPES = ['none', 'iridescent', 'pearlescent'] as const;
 
 /** A stored color: "#RRGGBB" in upper case. */
 export const hexSchema = z.string().regex(/^#[0-9A-F]{6}$/);

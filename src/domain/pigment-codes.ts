@@ -8,7 +8,7 @@ const PIGMENT_CODE = new RegExp(
 );
 const SEPARATORS = /(?:[\s,;/+&.()·-]|\band\b)+/gi;
 
-export interface ParsedPigmentCodes {
+interface ParsedPigmentCodes {
   /** Distinct codes in the order typed, such as "PB15:3". */
   codes: string[];
   /** Whatever was neither a code nor a separator. Empty if all of the text was understood. */

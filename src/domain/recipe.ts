@@ -13,7 +13,7 @@ import {
 
 export const MAX_RECIPE_NAME_LENGTH = 60;
 export const MAX_RECIPE_NOTES_LENGTH = 500;
-export const MAX_TAG_LENGTH = 30;
+const MAX_TAG_LENGTH = 30;
 export const MAX_TAG_COUNT = 20;
 
 /** Returns `tags` normalized, without blanks, keeping the first spelling of each duplicate. */

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 const SAVE_FAILED_MESSAGE = "Couldn't save – try again";
 
-export type RuleCode =
+type RuleCode =
   | 'invalid-input'
   | 'not-found'
   | 'duplicate-name'

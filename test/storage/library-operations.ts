@@ -14,7 +14,7 @@ import { TEST_CATALOG } from '../fixtures/open-test-library';
 import { createCustomPaintInput, storePhoto } from '../fixtures/stored-data';
 
 /** What the rules say the library holds, kept without the data layer's code. */
-export interface Model {
+interface Model {
   palettes: { id: string; name: string; paintIds: string[] }[];
   paints: { id: string; name: string; hex: string }[];
   photos: { id: string; sampleIds: string[] }[];

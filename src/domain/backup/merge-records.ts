@@ -2,7 +2,7 @@ import { createNameKey, createUniqueName, isUniqueNameOf } from '../text';
 
 const COPY_LABEL = 'restored';
 
-export interface MergeRules<Item> {
+interface MergeRules<Item> {
   /** Returns true if the phone's `stored` record already holds what `incoming` holds. */
   isEquivalent(stored: Item, incoming: Item): boolean;
   /** Returns the record to add for `incoming` under `id`. `isCopy` means its own id was taken. */

@@ -4,6 +4,7 @@ import { Card } from '@/components/card';
 import { Screen } from '@/components/screen';
 import { MatchSwatch } from '@/components/swatch/match-swatch';
 import { Text } from '@/components/text';
+import { describeMatch } from '@/domain/advice/advise-on-mix';
 import { describeColor } from '@/domain/color/describe-color';
 import { computeMatchPct, GOOD_MATCH_PCT } from '@/domain/mixing/match';
 import { navigateBack } from '../../routes';
@@ -11,13 +12,9 @@ import { FactRow } from '../fact-row';
 import { RowGroup, Section } from '../section';
 
 const EXAMPLE_TARGET_HEX = '#7FA05C';
-const EXAMPLE_MIXES = [
-  { hex: '#81A35C', caption: 'Very close' },
-  { hex: '#7FAE70', caption: 'Near' },
-  { hex: '#A9A04E', caption: 'Difficult' },
-];
+const EXAMPLE_MIX_HEXES = ['#81A35C', '#7FAE70', '#A9A04E'];
 
-function MatchExample({ hex, caption }: { hex: string; caption: string }): ReactElement {
+function MatchExample({ hex }: { hex: string }): ReactElement {
   const matchPct = computeMatchPct(hex, EXAMPLE_TARGET_HEX);
   return (
     <View className="grow basis-20 items-center gap-1">
@@ -29,7 +26,7 @@ function MatchExample({ hex, caption }: { hex: string; caption: string }): React
       />
       <Text variant="figure">{matchPct}%</Text>
       <Text variant="caption" tone="muted" className="text-center">
-        {caption}
+        {describeMatch(matchPct)}
       </Text>
     </View>
   );
@@ -39,8 +36,8 @@ export function MatchesScreen(): ReactElement {
   return (
     <Screen title="How matches are estimated" onBack={navigateBack}>
       <Card className="flex-row flex-wrap gap-2 px-2 py-4">
-        {EXAMPLE_MIXES.map((mix) => (
-          <MatchExample key={mix.hex} {...mix} />
+        {EXAMPLE_MIX_HEXES.map((hex) => (
+          <MatchExample key={hex} hex={hex} />
         ))}
       </Card>
       <Section title="From your paints to a percentage">
