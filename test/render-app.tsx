@@ -31,7 +31,8 @@ export async function restartApp(services: FakeServices, url?: string) {
 
 export async function press(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  // A handler may return a promise that needs the fake timers to advance, so it is not awaited.
+  await act(async () => void fireEvent.press(control));
 }
 
 export function openTab(name: string) {
