@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@shopify/react-native-skia/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -13,6 +14,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+// The test renderer has no native tags, and Reanimated warns about a scroll view without one.
+ScrollView.prototype.getScrollableNode = () => 1;
 
 // The timeout counts fake time, which background searches use up each time that they yield.
 configure({ asyncUtilTimeout: 30_000 });
