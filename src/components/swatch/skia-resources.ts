@@ -29,6 +29,7 @@ function createImage(pixelRows: readonly Rgb[][]): SkImage {
     data,
     width * BYTES_PER_PIXEL,
   );
+  data.dispose();
   if (!image) throw new Error(`Skia could not create a ${width} × ${height} image.`);
   return image;
 }

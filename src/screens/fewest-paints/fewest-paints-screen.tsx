@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
@@ -6,17 +6,19 @@ import { useFewestPaints } from '@/hooks/use-palette-analysis';
 import { useActivePalette } from '@/hooks/use-palettes';
 import { usePhoto } from '@/hooks/use-photos';
 import { getPaintsKey } from '@/hooks/get-paints-key';
-import { navigateBack, ROUTES } from '../routes';
+import { navigateBack } from '../routes';
 import { NotFoundScreen } from '../shared/not-found-screen';
 import { QueryFallback } from '../shared/query-fallback';
 import { TaskError, TaskProgress } from '../shared/task-states';
 import { TooFewPaints } from '../shared/too-few-paints';
+import { useOpenTab } from '../shared/use-open-tab';
 import { SampleRecipes } from './sample-recipes';
 import { SaveSubsetButton } from './save-subset-button';
 import { SubsetSummary } from './subset-summary';
 
 export function FewestPaintsScreen(): ReactElement {
   const { photoId } = useLocalSearchParams<{ photoId?: string }>();
+  const openTab = useOpenTab();
   const photoQuery = usePhoto(photoId);
   const paletteQuery = useActivePalette();
   const photo = photoQuery.data;
@@ -46,7 +48,7 @@ export function FewestPaintsScreen(): ReactElement {
           illustration="palette"
           title="You need a palette"
           message="The fewest paints are chosen from the ones you own."
-          action={{ title: 'Go to Palette', onPress: () => router.navigate(ROUTES.palettes) }}
+          action={{ title: 'Go to Palette', onPress: () => openTab('palette') }}
         />
       );
     }

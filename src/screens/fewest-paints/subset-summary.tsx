@@ -13,6 +13,8 @@ import { PhotoThumbnail } from '../shared/photo-thumbnail';
 
 /** Three names fit side by side from this window width, divided by the font scale. */
 const MIN_THREE_COLUMN_WIDTH = 350;
+/** These counts fill their rows only in two columns. */
+const TWO_COLUMN_PAINT_COUNTS = [2, 4];
 
 function describeSubset(
   { paints, isWithinTolerance, recipes }: FewestPaints,
@@ -33,7 +35,7 @@ function describeSubset(
   }
   return {
     title: `${paints.length} paints are enough`,
-    detail: `They mix ${samples} within five points of your full ${palette.paints.length}.`,
+    detail: `They mix ${samples} within five points of the whole palette’s match.`,
   };
 }
 
@@ -47,7 +49,8 @@ export function SubsetSummary({ photo, palette, subset }: SubsetSummaryProps): R
   const { title, detail } = describeSubset(subset, palette);
   const { width, fontScale } = useWindowDimensions();
   const hasThreeColumns =
-    width / fontScale >= MIN_THREE_COLUMN_WIDTH && ![2, 4].includes(subset.paints.length);
+    width / fontScale >= MIN_THREE_COLUMN_WIDTH &&
+    !TWO_COLUMN_PAINT_COUNTS.includes(subset.paints.length);
   return (
     <Card className="gap-2 p-2 pb-1">
       <PhotoThumbnail photo={photo} className="aspect-[5/2] w-full" />

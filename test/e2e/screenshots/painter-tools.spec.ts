@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Library } from '@/data/library';
 import { createPalette } from '@/data/palettes';
 import { seedStudioPalette } from '../../fixtures/create-seeded-services';
+import { createStripedRaster, encodePng } from '../../fixtures/image-files';
 import { seedCatalogPalette } from '../../fixtures/seed-catalog-palette';
 import { seedPhoto } from '../../fixtures/seed-photo';
 import { capture } from '../support/capture';
@@ -165,6 +166,19 @@ test('fewest paints', async ({ page }) => {
   await capture(page, 'fewest-paints-save');
   await page.getByRole('button', { name: 'Save palette' }).click();
   await capture(page, 'fewest-paints-saved');
+});
+
+test('fewest paints when no six are close enough', async ({ page }) => {
+  const hexes = ['#F4E410', '#F59A12', '#D62A20', '#C0306E', '#5B2C8F', '#1040B0'];
+  const stripeHexes = [...hexes, '#0A78B8', '#00958A', '#2FA040', '#A8C020', '#8A4A28', '#202020'];
+  const points = stripeHexes.map((_, index) => ({ x: (index + 0.5) / stripeHexes.length, y: 0.5 }));
+  const { photoId } = await seedBrowser(page, async (library) => {
+    await seedCatalogPalette(library, 60);
+    return seedPhoto(library, encodePng(createStripedRaster(stripeHexes)), points);
+  });
+  await openApp(page, `/fewest-paints?photoId=${photoId}`);
+  await page.getByText('The best 6 paints').waitFor();
+  await capture(page, 'fewest-paints-best-six');
 });
 
 test('fewest paints without samples', async ({ page }) => {

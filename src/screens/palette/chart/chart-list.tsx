@@ -75,7 +75,7 @@ function PairRow({ item, onPress }: { item: PairItem; onPress: () => void }): Re
     >
       <SwatchStrip hexes={[item.strongHex, item.paleHex]} className="h-11 w-20" />
       <View className="flex-1">
-        <Text variant="label">+ {paintB.name}</Text>
+        <Text variant="label">{`+ ${paintB.name}`}</Text>
         <Text variant="caption" tone="muted">
           {strongColor === paleColor ? strongColor : `${strongColor} to ${paleColor}`}
         </Text>

@@ -49,7 +49,7 @@ export function MixingChart({ palette }: { palette: Palette }): ReactElement {
           className="flex-1"
         >
           {isList
-            ? 'Each pair as a strong mix and as a pale wash.'
+            ? 'Each pair, strong and pale.'
             : 'Strong mixes above the diagonal, pale washes below.'}
         </Text>
         <Button
