@@ -37,7 +37,7 @@ export function FewestPaintsScreen(): ReactElement {
         <EmptyState
           illustration="photo"
           title="Sample some colours first"
-          message="Tap the colours that matter in the photo, then come back for the fewest paints that mix them."
+          message="Tap the colours that matter in the photo, and the paints will be chosen to mix them."
           action={{ title: 'Back to the photo', onPress: navigateBack }}
         />
       );

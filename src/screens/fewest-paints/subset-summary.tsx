@@ -11,10 +11,18 @@ import { getPaintHref } from '../routes';
 import { PaintSwatch } from '../shared/paint-swatch';
 import { PhotoThumbnail } from '../shared/photo-thumbnail';
 
-/** Three names fit side by side from this window width, divided by the font scale. */
-const MIN_THREE_COLUMN_WIDTH = 350;
-/** These counts fill their rows only in two columns. */
-const TWO_COLUMN_PAINT_COUNTS = [2, 4];
+const MIN_COLUMN_WIDTH = 100;
+/** The screen's margins and the card's padding. */
+const RESERVED_WIDTH = 56;
+
+/** Returns the fewest columns that hold `paintCount` in the fewest rows, so that rows are even. */
+function computeColumnCount(paintCount: number, windowWidth: number, fontScale: number): number {
+  const maxColumnCount = Math.max(
+    2,
+    Math.floor((windowWidth - RESERVED_WIDTH) / (MIN_COLUMN_WIDTH * fontScale)),
+  );
+  return Math.ceil(paintCount / Math.ceil(paintCount / maxColumnCount));
+}
 
 function describeSubset(
   { paints, isWithinTolerance, recipes }: FewestPaints,
@@ -48,9 +56,7 @@ interface SubsetSummaryProps {
 export function SubsetSummary({ photo, palette, subset }: SubsetSummaryProps): ReactElement {
   const { title, detail } = describeSubset(subset, palette);
   const { width, fontScale } = useWindowDimensions();
-  const hasThreeColumns =
-    width / fontScale >= MIN_THREE_COLUMN_WIDTH &&
-    !TWO_COLUMN_PAINT_COUNTS.includes(subset.paints.length);
+  const columnCount = computeColumnCount(subset.paints.length, width, fontScale);
   return (
     <Card className="gap-2 p-2 pb-1">
       <PhotoThumbnail photo={photo} className="aspect-[5/2] w-full" />
@@ -68,7 +74,8 @@ export function SubsetSummary({ photo, palette, subset }: SubsetSummaryProps): R
             key={paint.id}
             label={`${paint.name}, paint details`}
             onPress={() => router.push(getPaintHref(paint.id))}
-            className={`gap-1 px-0.5 pb-2 ${hasThreeColumns ? 'w-1/3' : 'w-1/2'}`}
+            className="gap-1 px-0.5 pb-2"
+            style={{ width: `${Math.floor(100 / columnCount)}%` }}
           >
             <PaintSwatch paint={paint} className="h-[60px]" />
             <Text variant="captionMedium" className="px-1.5">

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { Library } from '@/data/library';
 import { createPalette } from '@/data/palettes';
+import { STARTER_SETS } from '@/domain/catalog/starter-sets';
+import catalog from '../../../assets/catalog.json';
 import { seedStudioPalette } from '../../fixtures/create-seeded-services';
 import { createStripedRaster, encodePng } from '../../fixtures/image-files';
 import { seedCatalogPalette } from '../../fixtures/seed-catalog-palette';
@@ -169,11 +171,13 @@ test('fewest paints', async ({ page }) => {
 });
 
 test('fewest paints when no six are close enough', async ({ page }) => {
-  const hexes = ['#F4E410', '#F59A12', '#D62A20', '#C0306E', '#5B2C8F', '#1040B0'];
-  const stripeHexes = [...hexes, '#0A78B8', '#00958A', '#2FA040', '#A8C020', '#8A4A28', '#202020'];
+  const { paintIds } = STARTER_SETS.find(({ id }) => id === 'classic-12');
+  const stripeHexes = catalog.paints
+    .filter(({ id }) => paintIds.includes(id))
+    .map(({ hex }) => hex);
   const points = stripeHexes.map((_, index) => ({ x: (index + 0.5) / stripeHexes.length, y: 0.5 }));
   const { photoId } = await seedBrowser(page, async (library) => {
-    await seedCatalogPalette(library, 60);
+    await seedStudioPalette(library);
     return seedPhoto(library, encodePng(createStripedRaster(stripeHexes)), points);
   });
   await openApp(page, `/fewest-paints?photoId=${photoId}`);

@@ -45,7 +45,7 @@ export function PairCellSwatch({ cell, isMarked }: PairCellSwatchProps): ReactEl
       <WashSwatch
         hexes={[cell.hex]}
         effects={listPaintEffects([cell.paintA, cell.paintB])}
-        className="-m-px flex-1"
+        className={isMarked ? 'flex-1' : '-m-px flex-1'}
       />
       {isMarked && (
         <ThemeProvider

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
-import { SwatchStrip } from '@/components/swatch/swatch-strip';
+import { WashSwatch } from '@/components/swatch/wash-swatch';
 import { Text } from '@/components/text';
 import type { HueFamily } from '@/domain/catalog/hue-family';
+import { describeColor } from '@/domain/color/describe-color';
 import type { ValueBand } from '@/domain/palette-analysis/value-band';
 import type { WeakestArea } from '@/domain/palette-analysis/weakest-area';
 
@@ -42,15 +43,20 @@ export function WeakestAreaCard({ area }: { area: WeakestArea }): ReactElement {
         </Text>
         <Text variant="heading">{`${BAND_WORDS[valueBand]} ${FAMILY_WORDS[hueFamily]}`}</Text>
       </View>
-      <SwatchStrip
-        hexes={selectExamples(missedHexes)}
-        cellCount={EXAMPLE_COUNT}
-        className="h-14 max-w-[360px]"
-      />
+      <View className="flex-row gap-0.5">
+        {selectExamples(missedHexes).map((hex) => (
+          <WashSwatch
+            key={hex}
+            hexes={[hex]}
+            label={describeColor(hex)}
+            className="aspect-square max-w-16 flex-1"
+          />
+        ))}
+      </View>
       <Text variant="caption" tone="muted" className="px-1">
         {missedHexes.length === 1
           ? 'This everyday colour is out of reach.'
-          : `${missedHexes.length} everyday colours like these are out of reach.`}
+          : `${missedHexes.length} everyday colours here are out of reach.`}
       </Text>
     </Card>
   );

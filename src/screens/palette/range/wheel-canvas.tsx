@@ -113,7 +113,7 @@ export const WheelCanvas = memo(function WheelCanvas({
         )}
         {previewOutline && palettePath !== '' && (
           <>
-            <Path path={palettePath} fillType="evenOdd" color={paper} opacity={0.62} />
+            <Path path={palettePath} fillType="evenOdd" color={paper} opacity={0.55} />
             <Path path={palettePath} style="stroke" strokeWidth={1} color={ink}>
               <DashPathEffect intervals={PREVIEW_DASHES} />
             </Path>
