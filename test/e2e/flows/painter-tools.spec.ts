@@ -91,7 +91,7 @@ test('a 60-paint chart scrolls to its last cell with the labels in view', async 
   await expect(labels.first()).toBeInViewport();
   await expect(labels.last()).toBeInViewport();
   const { x, y, width, height } = await chart.locator('canvas').boundingBox();
-  await page.mouse.click(x + width - 20, y + height - 20);
+  await page.touchscreen.tap(x + width - 20, y + height - 20);
   await expect(page.getByRole('heading', { name: lastPaintName, exact: true })).toBeVisible();
 });
 

@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 import type { Library } from '@/data/library';
 import { openApp, seedBrowser } from './open-app';
 
+const DRAG_STEP_COUNT = 10;
+
 export async function openPalette(page: Page, seed: (library: Library) => Promise<string>) {
   const paletteId = await seedBrowser(page, seed);
   await openApp(page, `/palettes/${paletteId}`);
@@ -27,13 +29,17 @@ export async function findCellCenter(page: Page, rowIndex: number, columnIndex: 
   };
 }
 
-/** Drags from the chart's center, and pauses before release so that it does not glide. */
+/** Drags a finger from the chart's center, and rests it before lifting. */
 export async function dragChart(page: Page, distanceX: number, distanceY: number) {
   const { x, y, width, height } = await locateChart(page).locator('canvas').boundingBox();
   const start = { x: x + width / 2, y: y + height / 2 };
-  await page.mouse.move(start.x, start.y);
-  await page.mouse.down();
-  await page.mouse.move(start.x + distanceX, start.y + distanceY, { steps: 10 });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
+    const fraction = step / DRAG_STEP_COUNT;
+    const point = { x: start.x + distanceX * fraction, y: start.y + distanceY * fraction };
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+  }
   await page.waitForTimeout(300);
-  await page.mouse.up();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

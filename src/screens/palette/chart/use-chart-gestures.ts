@@ -24,6 +24,11 @@ export interface ChartScroll {
   pressedCell: SharedValue<CellPosition | null>;
 }
 
+function isScrollingFast(lastFastScrollTime: number): boolean {
+  'worklet';
+  return Date.now() - lastFastScrollTime < FAST_SCROLL_WINDOW_MS;
+}
+
 /** Scrolls the chart in both directions on the UI thread, and reports a tapped cell. */
 export function useChartGestures(
   layout: ChartLayout,
@@ -67,7 +72,7 @@ export function useChartGestures(
     .maxDuration(MAX_TAP_DURATION_MS)
     .onBegin(({ x, y }) => {
       const isOnLabel = x < labelSize || y < labelSize;
-      if (isOnLabel || Date.now() - fastScrollTime.get() < FAST_SCROLL_WINDOW_MS) return;
+      if (isOnLabel || isScrollingFast(fastScrollTime.get())) return;
       pressedCell.set(
         findCellPosition(layout, x - labelSize + offsetX.get(), y - labelSize + offsetY.get()),
       );
