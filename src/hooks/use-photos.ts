@@ -64,7 +64,7 @@ export function useSampleSource(
 export function usePhotoUri(fileUri: string): UseQueryResult<string | null> {
   const { photoStore } = useLibrary().services;
   return useQuery({
-    queryKey: ['photoUri', fileUri],
+    queryKey: [...QUERY_KEYS.photoUri, fileUri],
     queryFn: () => photoStore.getDisplayUri(fileUri),
     gcTime: 0,
   });
@@ -74,7 +74,7 @@ export function usePhotoUri(fileUri: string): UseQueryResult<string | null> {
 export function usePhotoRaster(fileUri: string): UseQueryResult<Raster> {
   const library = useLibrary();
   return useQuery({
-    queryKey: ['photoRaster', fileUri],
+    queryKey: [...QUERY_KEYS.photoRaster, fileUri],
     queryFn: () => loadPhotoRaster(library, fileUri),
     structuralSharing: false,
     gcTime: 0,

@@ -39,6 +39,7 @@ export function usePhotoGesture(
 ): ComposedGesture {
   const { photoSize, viewSize } = layout;
   const grab = useSharedValue(NO_GRAB);
+  const pinchCenter = useSharedValue<ViewPoint>({ x: 0, y: 0 });
 
   const findMarker = (touch: ViewPoint): PhotoMarker | null => {
     'worklet';
@@ -103,10 +104,14 @@ export function usePhotoGesture(
       else focus.set(null);
     });
 
+  // A touch is relative to the view on every platform, which the pinch's own focal point is not.
   const pinch = Gesture.Pinch()
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      if (second) pinchCenter.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+    })
     .onStart(() => focus.set(null))
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      viewport.set(zoomViewport(viewport.get(), scaleChange, { x: focalX, y: focalY }, layout));
+    .onChange(({ scaleChange }) => {
+      viewport.set(zoomViewport(viewport.get(), scaleChange, pinchCenter.get(), layout));
     });
 
   return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
