@@ -25,7 +25,7 @@ interface Sampling {
 }
 
 const COARSE_SAMPLING: Sampling = { ratios: [30, 65, 90], waters: [0, 20, 40, 60] };
-const FULL_SAMPLING: Sampling = { ratios: RATIO_STEPS, waters: WATER_STEPS };
+export const FULL_SAMPLING: Sampling = { ratios: RATIO_STEPS, waters: WATER_STEPS };
 
 interface Addition {
   paint: Paint;
@@ -34,7 +34,7 @@ interface Addition {
 }
 
 /** Returns a grid with one group for each candidate: its mixes with every palette paint. */
-function* buildCandidateGrid(
+export function* buildCandidateGrid(
   { paints, model }: MixIndex,
   candidates: readonly Paint[],
   { ratios, waters }: Sampling,
