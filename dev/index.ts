@@ -4,6 +4,9 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import type * as AppModule from '@/startup/app';
 import type * as ServicesModule from './services/create-preview-services';
+import { suppressGhostClicks } from './suppress-ghost-clicks';
+
+suppressGhostClicks();
 
 /* eslint-disable @typescript-eslint/no-require-imports --
    Skia's modules read the CanvasKit global when they are evaluated, so they load after it. */

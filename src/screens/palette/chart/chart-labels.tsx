@@ -28,6 +28,8 @@ function PaintLabel({ paint, layout, barSide }: PaintLabelProps): ReactElement {
       <Text
         variant="micro"
         numberOfLines={3}
+        adjustsFontSizeToFit
+        minimumFontScale={0.8}
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
         className={`flex-1 ${isBarLeft ? 'text-left' : 'text-right'}`}
       >
