@@ -239,6 +239,16 @@ describe('samples', () => {
     expect(screen.getByText('2 of 12')).toBeOnTheScreen();
   });
 
+  test("the selected sample's best mix opens in the editor, linked to the sample", async () => {
+    const { seeded } = await openPhoto([CENTER]);
+
+    await press(/^Sample 1/, 'checkbox');
+    await press(/% match, .*% water/);
+
+    expect(screen).toHavePathname('/editor');
+    expect(screen.getSearchParams()).toMatchObject({ sampleId: seeded.sampleIds[0] });
+  });
+
   test('buttons zoom, pan and sample without a gesture', async () => {
     await openPhoto();
     await press('Show zoom and move buttons');
@@ -303,7 +313,7 @@ describe('samples', () => {
     fireEvent.press((await screen.findAllByRole('button', { name: /% match/ }))[0]);
     await press('Save to Mixing Book');
     await typeInto('Name', 'Leaf');
-    await press(/^Save( recipe)?$/);
+    await press('Save recipe');
 
     await waitFor(async () =>
       expect(await listRecipes(library)).toMatchObject([{ sampleId: seeded.sampleIds[0] }]),
@@ -363,7 +373,7 @@ describe('views', () => {
 
     await press('My paints', 'radio');
 
-    expect(await screen.findByText('Your paints reach about 50% of this photo.')).toBeOnTheScreen();
+    expect(await screen.findByText('Your paints reach 50% of this photo.')).toBeOnTheScreen();
   });
 
   test('My paints without a palette leads to Palette', async () => {

@@ -7,9 +7,15 @@ import { getLoupeCenter, LOUPE_RADIUS } from '@/domain/photo/loupe-position';
 import type { Raster } from '@/domain/photo/raster';
 import { centerViewportOnPixel, type PhotoLayout, type Viewport } from '@/domain/photo/viewport';
 
-import { COLOR_FILTER, createPhotoUniforms, type PhotoFilter } from './photo-shader';
+import { useRuntimeShader } from '../swatch/skia-resources';
+import {
+  COLOR_FILTER,
+  createPhotoUniforms,
+  PHOTO_SHADER_SOURCE,
+  type PhotoFilter,
+} from './photo-shader';
 import type { PhotoFocus } from './use-photo-controller';
-import { usePhotoEffect, useRasterImage } from './use-skia-objects';
+import { useRasterImage } from './use-raster-image';
 
 /** The edge of the outlined sample area inside the loupe, in layout points. */
 const OUTLINE_SIZE = 25;
@@ -43,11 +49,14 @@ export const PhotoCanvas = memo(function PhotoCanvas({
   viewport,
   focus,
 }: PhotoCanvasProps): ReactElement {
-  const effect = usePhotoEffect();
+  const effect = useRuntimeShader(PHOTO_SHADER_SOURCE);
   const photoImage = useRasterImage(raster);
   const tableImage = useRasterImage(filter.kind === 'paints' ? filter.table : null);
   const [filteredUniforms, colorUniforms] = useMemo(
-    () => [filter, COLOR_FILTER].map((kind) => createPhotoUniforms(photoSize, gains, kind)),
+    () =>
+      [filter, COLOR_FILTER].map((drawnFilter) =>
+        createPhotoUniforms(photoSize, gains, drawnFilter),
+      ),
     [photoSize, gains, filter],
   );
 

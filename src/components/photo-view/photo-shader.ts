@@ -28,7 +28,8 @@ uniform float marksUnreachable;
 
 const float TABLE_SIZE = ${PAINT_TABLE_SIZE};
 const float3 LUMINANCE_WEIGHTS = float3(0.21263901, 0.71516868, 0.07219231);
-const float HATCH_PERIOD = 9;
+const float HATCH_PERIOD = 8;
+const float HATCH_OPACITY = 0.6;
 
 float3 decodeSrgb(float3 encoded) {
   return mix(encoded / 12.92, pow((encoded + 0.055) / 1.055, float3(2.4)), step(0.04045, encoded));
@@ -63,7 +64,8 @@ float3 drawPaints(float3 color, float2 position) {
   bool isUnreachable = 255 * readTable(color, TABLE_SIZE).r < ${GOOD_MATCH_PCT} - 0.5;
   bool isOnHatch = fract((position.x + position.y) / HATCH_PERIOD) < 0.25;
   if (marksUnreachable == 0 || !isUnreachable || !isOnHatch) return mixColor;
-  return float3(step(dot(mixColor, LUMINANCE_WEIGHTS), 0.55));
+  float3 hatchColor = float3(step(dot(mixColor, LUMINANCE_WEIGHTS), 0.55));
+  return mix(mixColor, hatchColor, HATCH_OPACITY);
 }
 
 half4 main(float2 position) {

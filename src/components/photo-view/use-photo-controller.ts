@@ -18,7 +18,7 @@ import {
 
 import { useMeasuredSize } from '../use-measured-size';
 
-const MIN_VIEW_HEIGHT = 240;
+const MIN_VIEW_HEIGHT = 200;
 const MAX_WINDOW_HEIGHT_SHARE = 0.44;
 const LOUPE_TIMEOUT_MS = 1500;
 
@@ -96,6 +96,8 @@ export function usePhotoController(photoSize: Size, handlers: PhotoHandlers): Ph
 
   /** Shows the loupe for a moment, first panning if `point` is out of view. */
   function showPoint(markerId: string | null, point: PhotoPoint): void {
+    // A new drag can start on the UI thread before the last gesture's result arrives here.
+    if (focus.get()?.isDragging) return;
     const position = getViewPoint(point);
     const finger = clampViewPoint(position, layout.viewSize);
     const shift = { x: finger.x - position.x, y: finger.y - position.y };

@@ -100,8 +100,9 @@ export function usePhotoGesture(
     .onEnd((_, isCompleted) => {
       const dragged = focus.get();
       if (!dragged?.isDragging) return;
-      if (isCompleted) scheduleOnRN(commitPoint, dragged.markerId, dragged.point);
-      else focus.set(null);
+      if (!isCompleted) return focus.set(null);
+      focus.set({ ...dragged, isDragging: false });
+      scheduleOnRN(commitPoint, dragged.markerId, dragged.point);
     });
 
   // A touch is relative to the view on every platform, which the pinch's own focal point is not.

@@ -27,7 +27,7 @@ const TIPS = [
   },
   {
     icon: Sun,
-    title: 'Photograph it in daylight',
+    title: 'Take the photo in daylight',
     text: 'Near a window and out of direct sun, with no flash, filter or shadow.',
   },
 ];
@@ -56,7 +56,7 @@ export function SwatchGuide({ paint }: { paint: Paint | null }): ReactElement {
         </View>
       </PaperCard>
       <Text role="heading" variant="heading">
-        Take the colour from your own swatch
+        Photograph your own swatch
       </Text>
       {TIPS.map(({ icon, title, text }) => (
         <View key={title} className="flex-row gap-3">

@@ -35,11 +35,11 @@ export function PhotoCard({ photo, onOpen, onDelete }: PhotoCardProps): ReactEle
             <View key={id} className="flex-1" style={{ backgroundColor: hex }} />
           ))}
         </View>
-        <View className="pl-1 pr-9 pt-2">
+        <View className="px-1 pt-2">
           <Text variant="labelStrong" tabular>
             {countText}
           </Text>
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" className="pr-8">
             {dateText}
           </Text>
         </View>
@@ -49,7 +49,7 @@ export function PhotoCard({ photo, onOpen, onDelete }: PhotoCardProps): ReactEle
         tone="muted"
         label={`Delete ${name}`}
         onPress={onDelete}
-        className="absolute bottom-1 right-0.5"
+        className="absolute bottom-0 right-0"
       />
     </View>
   );

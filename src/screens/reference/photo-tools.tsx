@@ -1,77 +1,53 @@
-import Move from 'lucide-react-native/icons/move';
 import Pipette from 'lucide-react-native/icons/pipette';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
-import { PhotoControls } from '@/components/photo-view/photo-controls';
-import type { PhotoController } from '@/components/photo-view/use-photo-controller';
 
 import type { Sampling } from './use-sampling';
 
+const TOOL_PROPS = { size: 'small', variant: 'secondary', className: 'grow' } as const;
+
 interface PhotoToolsProps {
   sampling: Sampling;
-  controller: PhotoController;
   hasWhitePoint: boolean;
 }
 
-export function PhotoTools({ sampling, controller, hasWhitePoint }: PhotoToolsProps): ReactElement {
-  const [showsControls, setShowsControls] = useState(false);
-  const selectedMarker = sampling.markers.find(({ id }) => id === sampling.selectedMarkerId);
-  const toolProps = { size: 'small', variant: 'secondary', className: 'grow !px-2' } as const;
+export function PhotoTools({ sampling, hasWhitePoint }: PhotoToolsProps): ReactElement {
+  const { suggestColors, isChoosingWhite, setIsChoosingWhite, removeWhitePoint } = sampling;
 
+  if (isChoosingWhite) {
+    return (
+      <Notice
+        icon={Pipette}
+        title="Tap something you know is white"
+        message="Snow, a cloud or a white wall. The photo and its samples are then corrected for the light."
+      >
+        <Button
+          size="small"
+          variant="secondary"
+          title="Cancel"
+          onPress={() => setIsChoosingWhite(false)}
+        />
+      </Notice>
+    );
+  }
   return (
-    <View className="gap-2">
-      {sampling.isChoosingWhite ? (
-        <Notice
-          icon={Pipette}
-          title="Tap something you know is white"
-          message="Snow, a cloud or a white wall. The photo and its samples are corrected for dim or tinted light."
-        >
-          <Button
-            size="small"
-            variant="secondary"
-            title="Cancel"
-            onPress={() => sampling.setIsChoosingWhite(false)}
-          />
-        </Notice>
+    <View className="flex-row flex-wrap gap-2">
+      <Button {...TOOL_PROPS} icon={WandSparkles} title="Suggest colours" onPress={suggestColors} />
+      {hasWhitePoint ? (
+        <Button {...TOOL_PROPS} icon={Undo2} title="Undo white" onPress={removeWhitePoint} />
       ) : (
-        <View className="flex-row flex-wrap items-center gap-2">
-          <Button
-            {...toolProps}
-            icon={WandSparkles}
-            title="Suggest colours"
-            onPress={sampling.suggestColors}
-          />
-          {hasWhitePoint ? (
-            <Button
-              {...toolProps}
-              icon={Undo2}
-              title="Undo white"
-              onPress={sampling.removeWhitePoint}
-            />
-          ) : (
-            <Button
-              {...toolProps}
-              icon={Pipette}
-              title="Set white"
-              onPress={() => sampling.setIsChoosingWhite(true)}
-            />
-          )}
-          <IconButton
-            outlined
-            icon={showsControls ? X : Move}
-            label={`${showsControls ? 'Hide' : 'Show'} zoom and move buttons`}
-            onPress={() => setShowsControls(!showsControls)}
-          />
-        </View>
+        <Button
+          {...TOOL_PROPS}
+          icon={Pipette}
+          title="Set white"
+          onPress={() => setIsChoosingWhite(true)}
+        />
       )}
-      {showsControls && <PhotoControls controller={controller} selectedMarker={selectedMarker} />}
     </View>
   );
 }

@@ -1,6 +1,13 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Move from 'lucide-react-native/icons/move';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
+import { PhotoControls } from '@/components/photo-view/photo-controls';
 import { PhotoView } from '@/components/photo-view/photo-view';
 import { usePhotoController } from '@/components/photo-view/use-photo-controller';
 import type { SampledPhoto } from '@/domain/photo/corrected-samples';
@@ -8,20 +15,22 @@ import type { Raster } from '@/domain/photo/raster';
 import { SAMPLE_AREA_SIZE } from '@/domain/photo/sample-color';
 import { useActiveMixIndex } from '@/hooks/use-mix-index';
 
+import { getFewestPaintsHref } from '../routes';
 import { useKeepAwakeWhileFocused } from '../shared/use-keep-awake-while-focused';
 import { LiveMix } from './live-mix';
 import { PhotoTools } from './photo-tools';
 import { SampleList } from './sample-list';
+import { SampleMix } from './sample-mix';
 import { useSampling } from './use-sampling';
 import { useViewMode } from './use-view-mode';
-import { ViewOptions } from './view-options';
+import { ViewChooser, ViewOptions } from './view-options';
 
 interface PhotoWorkspaceProps {
   photo: SampledPhoto;
   raster: Raster;
 }
 
-/** The photo stays in position while its views, tools and samples scroll below it. */
+/** The photo stays in position while its views, samples and tools scroll below it. */
 export function PhotoWorkspace({ photo, raster }: PhotoWorkspaceProps): ReactElement {
   useKeepAwakeWhileFocused();
   const { index: activeIndex } = useActiveMixIndex();
@@ -29,7 +38,9 @@ export function PhotoWorkspace({ photo, raster }: PhotoWorkspaceProps): ReactEle
   const viewMode = useViewMode(index);
   const sampling = useSampling(photo, raster);
   const controller = usePhotoController(raster, sampling);
+  const [showsControls, setShowsControls] = useState(false);
   const { gains, markers, selectedMarkerId } = sampling;
+  const selectedSample = photo.samples.find(({ id }) => id === selectedMarkerId);
 
   function toggleSample(sampleId: string): void {
     const marker = markers.find(({ id }) => id === sampleId);
@@ -49,23 +60,48 @@ export function PhotoWorkspace({ photo, raster }: PhotoWorkspaceProps): ReactEle
         selectedMarkerId={selectedMarkerId}
         controller={controller}
       />
-      <ScrollView contentContainerClassName="gap-3 pb-5 pt-3">
-        <View className="gap-2 px-5">
+      <ScrollView contentContainerClassName="pb-5 pt-3">
+        <View className="gap-2 px-5 pb-3">
+          <View className="flex-row items-center gap-2">
+            <View className="flex-1">
+              <ViewChooser viewMode={viewMode} />
+            </View>
+            <IconButton
+              outlined
+              icon={showsControls ? X : Move}
+              label={`${showsControls ? 'Hide' : 'Show'} zoom and move buttons`}
+              onPress={() => setShowsControls(!showsControls)}
+            />
+          </View>
+          {showsControls && (
+            <PhotoControls
+              controller={controller}
+              selectedMarker={markers.find(({ id }) => id === selectedMarkerId)}
+            />
+          )}
           <ViewOptions viewMode={viewMode} photo={photo} raster={raster} />
-          <PhotoTools
-            sampling={sampling}
-            controller={controller}
-            hasWhitePoint={photo.whitePoint !== null}
-          />
         </View>
         <SampleList
-          photo={photo}
+          samples={photo.samples}
           index={index}
           valueStepCount={viewMode.kind === 'values' ? viewMode.stepCount : null}
           selectedId={selectedMarkerId}
           onSelect={toggleSample}
           onRemove={sampling.removeSample}
         />
+        <View className="gap-2 px-5">
+          <PhotoTools sampling={sampling} hasWhitePoint={photo.whitePoint !== null} />
+          {photo.samples.length > 0 && (
+            <Button
+              size="small"
+              variant="secondary"
+              title="Fewest paints for this photo"
+              trailingIcon={ChevronRight}
+              onPress={() => router.push(getFewestPaintsHref(photo.id))}
+            />
+          )}
+          {selectedSample && <SampleMix sample={selectedSample} index={index} />}
+        </View>
       </ScrollView>
       {!sampling.isChoosingWhite && (
         <LiveMix focus={controller.focus} raster={raster} gains={gains} index={index} />

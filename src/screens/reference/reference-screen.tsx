@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
 import { LoadingState } from '@/components/loading-state';
 import { Screen } from '@/components/screen';
+import { useMeasuredSize } from '@/components/use-measured-size';
 import { usePhotoImport } from '@/hooks/use-photo-picking';
 import { usePhotos } from '@/hooks/use-photos';
 import { useSetting } from '@/hooks/use-settings';
@@ -18,25 +19,28 @@ import { PhotoFailureNotice } from '../shared/photo-failure-notice';
 import { QueryFallback } from '../shared/query-fallback';
 import { OpenPhoto } from './open-photo';
 
-/** Narrower than this, at normal text size, the title leaves no room for a worded button. */
-const MIN_WORDED_HEADER_WIDTH = 370;
+/** A worded button wider than this share of the window would make the title wrap. */
+const MAX_BUTTON_WIDTH_SHARE = 0.29;
 
 function HeaderActions({ onPickPhoto }: { onPickPhoto: () => void }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const [buttonSize, handleButtonLayout] = useMeasuredSize();
   const openPhotoList = (): void => router.push(ROUTES.photos);
   return (
     <>
       <IconButton outlined icon={ImagePlus} label="Pick photo" onPress={onPickPhoto} />
-      {width / fontScale < MIN_WORDED_HEADER_WIDTH ? (
+      {buttonSize && buttonSize.width > MAX_BUTTON_WIDTH_SHARE * width ? (
         <IconButton outlined icon={Images} label="Photos" onPress={openPhotoList} />
       ) : (
-        <Button
-          size="small"
-          variant="secondary"
-          icon={Images}
-          title="Photos"
-          onPress={openPhotoList}
-        />
+        <View onLayout={handleButtonLayout}>
+          <Button
+            size="small"
+            variant="secondary"
+            icon={Images}
+            title="Photos"
+            onPress={openPhotoList}
+          />
+        </View>
       )}
     </>
   );

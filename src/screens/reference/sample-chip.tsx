@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
@@ -13,7 +12,7 @@ import { listPaintEffects } from '@/domain/paint-effects';
 import type { CorrectedSample } from '@/domain/photo/corrected-samples';
 import type { TonalValue } from '@/domain/photo/values';
 
-import { getMixHref } from '../routes';
+import { useOpenTab } from '../shared/use-open-tab';
 import type { BestMix } from './best-mix';
 
 interface SampleChipProps {
@@ -58,6 +57,7 @@ function describeSample({ mix, tonalValue }: SwatchProps): string | null {
 
 export function SampleChip(props: SampleChipProps): ReactElement {
   const { sample, isSelected, onPress, onRemove, onLayout } = props;
+  const openTab = useOpenTab();
   const name = `sample ${sample.number}`;
   const detail = describeSample(props);
 
@@ -91,7 +91,7 @@ export function SampleChip(props: SampleChipProps): ReactElement {
         variant="secondary"
         title="Mix this"
         label={`Mix this, ${name}`}
-        onPress={() => router.navigate(getMixHref(sample.hex, sample.id))}
+        onPress={() => openTab('mix', { target: sample.hex.slice(1), sampleId: sample.id })}
       />
       <Touchable
         label={`Remove ${name}`}

@@ -1,26 +1,20 @@
-import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
 import { Text } from '@/components/text';
 import type { MixIndex } from '@/domain/mixing/mix-index';
 import { MAX_SAMPLE_COUNT } from '@/domain/photo';
-import type { SampledPhoto } from '@/domain/photo/corrected-samples';
+import type { CorrectedSample } from '@/domain/photo/corrected-samples';
 import { computeTonalValue, type ValueStepCount } from '@/domain/photo/values';
 
-import { getFewestPaintsHref } from '../routes';
 import { findBestMixWithPaints } from './best-mix';
-import { MixSummary } from './mix-summary';
 import { SampleChip } from './sample-chip';
 
 const CHIP_GAP = 8;
 
 interface SampleListProps {
-  photo: SampledPhoto;
+  samples: CorrectedSample[];
   index: MixIndex | null;
   /** Null outside the Values view. */
   valueStepCount: ValueStepCount | null;
@@ -30,20 +24,18 @@ interface SampleListProps {
 }
 
 export function SampleList({
-  photo,
+  samples,
   index,
   valueStepCount,
   selectedId,
   onSelect,
   onRemove,
 }: SampleListProps): ReactElement {
-  const { samples } = photo;
   const mixes = useMemo(
     () => samples.map(({ hex }) => findBestMixWithPaints(index, hex)),
     [samples, index],
   );
   const selectedIndex = samples.findIndex(({ id }) => id === selectedId);
-  const selectedMix = mixes[selectedIndex];
 
   const scrollViewRef = useRef<ScrollView>(null);
   const [chipWidth, setChipWidth] = useState(0);
@@ -65,46 +57,30 @@ export function SampleList({
         </Text>
       </View>
       {samples.length === 0 ? (
-        <View className="mx-5 mt-2 rounded-card border border-dashed border-muted px-5 py-6">
+        <View className="mx-5 my-2 rounded-card border border-dashed border-muted px-5 py-6">
           <Text variant="note" tone="muted" className="text-center">
             Tap the photo to sample a colour. Drag to fine-tune it, and pinch to zoom.
           </Text>
         </View>
       ) : (
-        <>
-          <ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false}>
-            <View className="flex-row px-5 py-2" style={{ gap: CHIP_GAP }}>
-              {samples.map((sample, sampleIndex) => (
-                <SampleChip
-                  key={sample.id}
-                  sample={sample}
-                  mix={mixes[sampleIndex]}
-                  tonalValue={
-                    valueStepCount === null ? null : computeTonalValue(sample.hex, valueStepCount)
-                  }
-                  isSelected={sample.id === selectedId}
-                  onPress={() => onSelect(sample.id)}
-                  onRemove={() => onRemove(sample.id)}
-                  onLayout={({ nativeEvent }) => setChipWidth(nativeEvent.layout.width)}
-                />
-              ))}
-            </View>
-          </ScrollView>
-          <View className="gap-2 px-5">
-            {selectedMix && (
-              <Card accessible className="py-2 pl-2 pr-3">
-                <MixSummary targetHex={samples[selectedIndex].hex} mix={selectedMix} />
-              </Card>
-            )}
-            <Button
-              size="small"
-              variant="secondary"
-              title="Fewest paints for this photo"
-              trailingIcon={ChevronRight}
-              onPress={() => router.push(getFewestPaintsHref(photo.id))}
-            />
+        <ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false}>
+          <View className="flex-row px-5 py-2" style={{ gap: CHIP_GAP }}>
+            {samples.map((sample, sampleIndex) => (
+              <SampleChip
+                key={sample.id}
+                sample={sample}
+                mix={mixes[sampleIndex]}
+                tonalValue={
+                  valueStepCount === null ? null : computeTonalValue(sample.hex, valueStepCount)
+                }
+                isSelected={sample.id === selectedId}
+                onPress={() => onSelect(sample.id)}
+                onRemove={() => onRemove(sample.id)}
+                onLayout={({ nativeEvent }) => setChipWidth(nativeEvent.layout.width)}
+              />
+            ))}
           </View>
-        </>
+        </ScrollView>
       )}
     </View>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -14,7 +13,7 @@ import { useActiveMixIndex } from '@/hooks/use-mix-index';
 import { useReachablePct } from '@/hooks/use-paint-table';
 import { useActivePalette } from '@/hooks/use-palettes';
 
-import { ROUTES } from '../routes';
+import { useOpenTab } from '../shared/use-open-tab';
 import type { ViewMode } from './use-view-mode';
 
 const VIEW_OPTIONS = [
@@ -46,9 +45,7 @@ function ReachSwitch({
     <SwitchRow
       title="Hatch what I can’t mix"
       description={
-        reachablePct === null
-          ? 'Measuring…'
-          : `Your paints reach about ${reachablePct}% of this photo.`
+        reachablePct === null ? 'Measuring…' : `Your paints reach ${reachablePct}% of this photo.`
       }
       value={viewMode.marksUnreachable}
       onChange={viewMode.setMarksUnreachable}
@@ -58,6 +55,7 @@ function ReachSwitch({
 
 function PaintsOptions(props: ViewOptionsProps): ReactElement {
   const { filter, tableStatus } = props.viewMode;
+  const openTab = useOpenTab();
   const { data: palette } = useActivePalette();
   const { index, ...indexStatus } = useActiveMixIndex();
   const { error, retry } = index ? tableStatus : indexStatus;
@@ -65,11 +63,7 @@ function PaintsOptions(props: ViewOptionsProps): ReactElement {
   if (!palette || palette.paints.length < 2) {
     return (
       <Notice message="Add at least 2 paints to your active palette to see this photo in your own colours.">
-        <Button
-          size="small"
-          title="Go to Palette"
-          onPress={() => router.navigate(ROUTES.palettes)}
-        />
+        <Button size="small" title="Go to Palette" onPress={() => openTab('palette')} />
       </Notice>
     );
   }
@@ -88,20 +82,28 @@ function PaintsOptions(props: ViewOptionsProps): ReactElement {
   );
 }
 
-export function ViewOptions(props: ViewOptionsProps): ReactElement {
-  const { kind, setKind, stepCount, setStepCount } = props.viewMode;
+export function ViewChooser({ viewMode }: { viewMode: ViewMode }): ReactElement {
   return (
-    <View className="gap-2">
-      <SegmentedControl label="View" options={VIEW_OPTIONS} value={kind} onChange={setKind} />
-      {kind === 'values' && (
-        <SegmentedControl
-          label="Value steps"
-          options={STEP_OPTIONS}
-          value={stepCount}
-          onChange={setStepCount}
-        />
-      )}
-      {kind === 'paints' && <PaintsOptions {...props} />}
-    </View>
+    <SegmentedControl
+      label="View"
+      options={VIEW_OPTIONS}
+      value={viewMode.kind}
+      onChange={viewMode.setKind}
+    />
+  );
+}
+
+/** The options of the chosen view. The color view has none. */
+export function ViewOptions(props: ViewOptionsProps): ReactElement | null {
+  const { kind, stepCount, setStepCount } = props.viewMode;
+  if (kind === 'color') return null;
+  if (kind === 'paints') return <PaintsOptions {...props} />;
+  return (
+    <SegmentedControl
+      label="Value steps"
+      options={STEP_OPTIONS}
+      value={stepCount}
+      onChange={setStepCount}
+    />
   );
 }

@@ -51,13 +51,19 @@ test('first photo', async ({ page }) => {
 });
 
 test('sampling', async ({ page }) => {
-  const touch = await openScene(page, 'canyon');
+  await openScene(page, 'canyon');
   await page.getByText('% match').first().waitFor();
   await capture(page, 'reference-samples', { allSizes: true });
+});
 
+test('adjusting a sample', async ({ page }) => {
+  const touch = await openScene(page, 'canyon');
   await touch.hold([POINTS[2]], [{ x: 0.6, y: 0.55 }]);
   await capture(page, 'reference-dragging');
   await touch.release();
+
+  await page.getByText('Best mix for sample 3').waitFor();
+  await capture(page, 'reference-selected');
 
   await click(page, 'Show zoom and move buttons');
   await click(page, 'Zoom in');
@@ -96,7 +102,7 @@ test('white point', async ({ page }) => {
   await click(page, 'Set white');
   await capture(page, 'reference-choosing-white');
 
-  await touch.tap({ x: 0.5, y: 0.1 });
+  await touch.tap({ x: 0.2, y: 0.49 });
   await expect(page.getByRole('button', { name: 'Undo white' })).toBeVisible();
   await capture(page, 'reference-white-set');
 });
