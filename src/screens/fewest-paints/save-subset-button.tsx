@@ -8,8 +8,8 @@ import type { Paint } from '@/domain/paint';
 import { MAX_PALETTE_NAME_LENGTH } from '@/domain/palette';
 import { createNameKey, createUniqueName } from '@/domain/text';
 import { useCreatePalette, usePalettes } from '@/hooks/use-palettes';
-import { PaletteNameForm } from '../palette/options/palette-name-form';
 import { getPaletteHref } from '../routes';
+import { PaletteNameForm } from '../shared/palette-name-form';
 
 interface SaveSubsetButtonProps {
   /** The name of the palette that `paints` came from. */

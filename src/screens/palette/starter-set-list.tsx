@@ -6,8 +6,8 @@ import { SwatchStrip } from '@/components/swatch/swatch-strip';
 import { Text } from '@/components/text';
 import { STARTER_SETS, type StarterSet } from '@/domain/catalog/starter-sets';
 import { useCatalogPaints } from '@/hooks/use-paints';
+import { useSave } from '../shared/use-save';
 import { describePaintCount } from './describe-paints';
-import { useSave } from './use-save';
 
 interface StarterSetListProps {
   /** Writes the selection. A rejection is shown under the selected set. */

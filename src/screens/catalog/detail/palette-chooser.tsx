@@ -13,8 +13,8 @@ import { hasPaint } from '@/domain/catalog/palette-membership';
 import { MAX_PALETTE_PAINT_COUNT, type Palette } from '@/domain/palette';
 import { normalizeName } from '@/domain/text';
 import { useAddPalettePaints, useCreatePalette } from '@/hooks/use-palettes';
-import { PaletteNameForm } from '../../palette/options/palette-name-form';
-import { useSave } from '../../palette/use-save';
+import { PaletteNameForm } from '../../shared/palette-name-form';
+import { useSave } from '../../shared/use-save';
 import { formatPaintCount } from '../paint-text';
 
 const PREVIEW_PAINT_COUNT = 4;

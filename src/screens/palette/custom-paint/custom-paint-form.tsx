@@ -19,7 +19,7 @@ import { parsePigmentCodes } from '@/domain/pigment-codes';
 import { countCharacters, normalizeName } from '@/domain/text';
 import { navigateBack } from '../../routes';
 import { DiscardGuard } from '../../shared/discard-guard';
-import { useSave } from '../use-save';
+import { useSave } from '../../shared/use-save';
 import { ColorFields } from './color-fields';
 import { DeletePaintSheet } from './delete-paint-sheet';
 import { createFormValues } from './form-values';

@@ -6,7 +6,7 @@ import { Text } from '@/components/text';
 import type { Paint } from '@/domain/paint';
 import { useDeleteCustomPaint, usePaintUsage } from '@/hooks/use-paints';
 import { QueryFallback } from '../../shared/query-fallback';
-import { useSave } from '../use-save';
+import { useSave } from '../../shared/use-save';
 
 const MAX_LISTED_NAME_COUNT = 6;
 

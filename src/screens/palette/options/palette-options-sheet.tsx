@@ -17,8 +17,8 @@ import {
   useRenamePalette,
   useSetActivePalette,
 } from '@/hooks/use-palettes';
-import { useSave } from '../use-save';
-import { PaletteNameForm } from './palette-name-form';
+import { PaletteNameForm } from '../../shared/palette-name-form';
+import { useSave } from '../../shared/use-save';
 
 type Step = 'menu' | 'rename' | 'delete';
 

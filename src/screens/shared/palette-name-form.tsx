@@ -6,7 +6,7 @@ import { TextField } from '@/components/text-field';
 import { createFormValidator } from '@/domain/create-form-validator';
 import { MAX_PALETTE_NAME_LENGTH, paletteFormSchema } from '@/domain/palette';
 import { countCharacters, normalizeName } from '@/domain/text';
-import { useSave } from '../use-save';
+import { useSave } from './use-save';
 
 interface PaletteNameFormProps {
   initialName: string;
