@@ -11,6 +11,7 @@ import { Text } from './text';
 
 const ILLUSTRATIONS = { book, error, mix, palette, photo, search };
 const ILLUSTRATION_SIZE = { width: 180, height: 126 };
+const TILT_STYLE = { transform: [{ rotate: '-2deg' }] };
 
 interface EmptyStateProps {
   illustration: keyof typeof ILLUSTRATIONS;
@@ -31,7 +32,11 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   return (
     <View className="grow items-center justify-center gap-5 px-5 py-6">
-      <View aria-hidden className="-rotate-2 overflow-hidden rounded-swatch border border-border">
+      <View
+        aria-hidden
+        style={TILT_STYLE}
+        className="overflow-hidden rounded-swatch border border-border"
+      >
         <Image source={ILLUSTRATIONS[illustration]} style={ILLUSTRATION_SIZE} />
       </View>
       <View className="w-full max-w-[340px] gap-1.5">
