@@ -15,7 +15,7 @@ import { getPaintHref } from '../routes';
 import { ImprovementCard } from './improvement-card';
 import { TaskFallback } from './task-fallback';
 
-interface ImprovementListProps {
+export interface ImprovementListProps {
   palette: Palette;
   targetHex: string;
   /** The best match without a new paint. */

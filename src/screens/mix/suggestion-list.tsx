@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/button';
 import { GrowOnlyView } from '@/components/grow-only-view';
-import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { assessTarget, type TargetAssessment } from '@/domain/advice/assess-target';
 import { findSuggestions } from '@/domain/mixing/find-suggestions';
@@ -13,20 +11,22 @@ import type { Suggestion } from '@/domain/mixing/suggestion';
 import type { Palette } from '@/domain/palette';
 import { getEditorHref } from '../routes';
 import { SuggestionCard } from '../shared/suggestion-card';
-import { ImprovementList } from './improvement-list';
+import { ImproveMatchButton } from './improve-match-button';
 import { useTarget } from './target-context';
 
+/** Later cards are off screen on a phone during a drag, so they render when there is time. */
+const IMMEDIATE_CARD_COUNT = 3;
+
 interface ListHeadingProps extends TargetAssessment {
-  isDifficult: boolean;
-  setIsImproving: (isImproving: boolean) => void;
+  /** Shown at the trailing edge. */
+  children: ReactNode;
 }
 
 /** Every assessment fills the same space, so the list stays still during a drag. */
 const ListHeading = memo(function ListHeading({
   heading,
   message,
-  isDifficult,
-  setIsImproving,
+  children,
 }: ListHeadingProps): ReactElement {
   return (
     <GrowOnlyView className="-mb-1.5">
@@ -39,15 +39,42 @@ const ListHeading = memo(function ListHeading({
             {message}
           </Text>
         </View>
-        {isDifficult && (
-          <Button
-            size="small"
-            title={'Improve\nmatch'}
-            label="Improve match"
-            onPress={() => setIsImproving(true)}
-          />
-        )}
+        {children}
       </View>
+    </GrowOnlyView>
+  );
+});
+
+interface SearchResult {
+  paints: MixIndex['paints'];
+  targetHex: string;
+  sampleId: string | undefined;
+  suggestions: Suggestion[];
+  isDifficult: boolean;
+}
+
+const RankedCard = memo(function RankedCard(props: {
+  result: SearchResult;
+  rank: number;
+}): ReactElement | null {
+  const { paints, targetHex, sampleId, suggestions, isDifficult } = props.result;
+  const suggestion = suggestions.at(props.rank);
+  const paintA = paints.find(({ id }) => id === suggestion?.paintAId);
+  const paintB = paints.find(({ id }) => id === suggestion?.paintBId);
+  if (!suggestion || !paintA || !paintB) return null;
+
+  const { paintAId, paintBId, ratioA, water } = suggestion;
+  const mix = { paintAId, paintBId, ratioA, water, targetHex, sampleId };
+  return (
+    <GrowOnlyView>
+      <SuggestionCard
+        suggestion={suggestion}
+        paintA={paintA}
+        paintB={paintB}
+        targetHex={targetHex}
+        isDifficult={isDifficult}
+        onPress={() => router.navigate(getEditorHref(mix))}
+      />
     </GrowOnlyView>
   );
 });
@@ -60,49 +87,37 @@ interface SuggestionListProps {
 
 export function SuggestionList({ index, palette }: SuggestionListProps): ReactElement {
   const { targetHex, sampleId } = useTarget();
-  const [isImproving, setIsImproving] = useState(false);
-  const paintsById = useMemo(
-    () => new Map(index.paints.map((paint) => [paint.id, paint])),
-    [index],
+  const result = useMemo<SearchResult>(() => {
+    const suggestions = findSuggestions(index, targetHex);
+    const isDifficult = suggestions[0].matchPct < GOOD_MATCH_PCT;
+    return { paints: index.paints, targetHex, sampleId, suggestions, isDifficult };
+  }, [index, sampleId, targetHex]);
+  const deferredResult = useDeferredValue(result);
+  const [bestMix] = result.suggestions;
+  const assessment = useMemo(
+    () => assessTarget(index, targetHex, bestMix),
+    [bestMix, index, targetHex],
   );
-  const suggestions = findSuggestions(index, targetHex);
-  const assessment = assessTarget(index, targetHex, suggestions[0]);
-  const isDifficult = suggestions[0].matchPct < GOOD_MATCH_PCT;
-
-  function openEditor({ paintAId, paintBId, ratioA, water }: Suggestion): void {
-    router.navigate(getEditorHref({ paintAId, paintBId, ratioA, water, targetHex, sampleId }));
-  }
 
   return (
     <View className="-mt-3 gap-2">
-      <ListHeading {...assessment} isDifficult={isDifficult} setIsImproving={setIsImproving} />
-      {suggestions.map((suggestion, rank) => {
-        const paintA = paintsById.get(suggestion.paintAId);
-        const paintB = paintsById.get(suggestion.paintBId);
-        // Keyed by rank, so that a new target updates each card in place.
-        return (
-          <GrowOnlyView key={rank}>
-            {paintA && paintB && (
-              <SuggestionCard
-                suggestion={suggestion}
-                paintA={paintA}
-                paintB={paintB}
-                targetHex={targetHex}
-                isDifficult={isDifficult}
-                onPress={() => openEditor(suggestion)}
-              />
-            )}
-          </GrowOnlyView>
-        );
-      })}
-      <Sheet visible={isImproving} title="Improve match" onClose={() => setIsImproving(false)}>
-        <ImprovementList
-          palette={palette}
-          targetHex={targetHex}
-          currentMatchPct={suggestions[0].matchPct}
-          onDone={() => setIsImproving(false)}
+      <ListHeading {...assessment}>
+        {result.isDifficult && (
+          <ImproveMatchButton
+            palette={palette}
+            targetHex={targetHex}
+            currentMatchPct={bestMix.matchPct}
+          />
+        )}
+      </ListHeading>
+      {/* Keyed by rank, so that a new target updates each card in place. */}
+      {result.suggestions.map((_, rank) => (
+        <RankedCard
+          key={rank}
+          rank={rank}
+          result={rank < IMMEDIATE_CARD_COUNT ? result : deferredResult}
         />
-      </Sheet>
+      ))}
     </View>
   );
 }
