@@ -5,6 +5,7 @@ import { getSettings } from '@/data/settings';
 import { DISCLAIMER } from '@/domain/advice/cautions';
 import { predictWashes } from '@/domain/mixing/predict-washes';
 import { spectralModel } from '@/domain/mixing/spectral-model';
+import catalog from '../../assets/catalog.json';
 import { createPaint } from '../fixtures/create-paint';
 import { seedStudioPalette } from '../fixtures/create-seeded-services';
 import {
@@ -94,6 +95,20 @@ describe('suggestions', () => {
     await renderSeededApp('/mix', seedYellowAndBlue);
     await typeInto('Hex colour', predictWashes(createPaint('#FFFF00'), [50], spectralModel)[0]);
     expect(await screen.findByText(/^Pure yellow alone, with 50% water/)).toBeOnTheScreen();
+  });
+
+  test('progress shows while a large palette is prepared', async () => {
+    const paintIds = catalog.paints.slice(0, 60).map(({ id }) => id);
+    await renderSeededApp('/mix', async (library) => {
+      await seedStudioPalette(library);
+      await createPalette(library, { name: 'Everything', paintIds });
+    });
+
+    await press(/^Switch palette/);
+    await press('Everything', 'radio');
+
+    expect(await screen.findByRole('progressbar', { name: /60 paints/ })).toBeOnTheScreen();
+    expect(await listMixLabels()).toHaveLength(5);
   });
 
   test('switching the palette changes the suggestions', async () => {

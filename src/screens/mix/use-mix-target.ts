@@ -1,5 +1,5 @@
 import { useRoute } from 'expo-router/react-navigation';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useSampleSource } from '@/hooks/use-photos';
 import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
 import { parseHandoverParams } from './route-params';
@@ -30,11 +30,16 @@ export function useMixTarget(): MixTarget {
   }
 
   const { mutate: updateSettings } = useUpdateSettings();
+  // Not `storedHex`: a link can open a second Mix screen, and each would undo the other's write.
+  const lastWrittenHex = useRef(storedHex);
   useEffect(() => {
-    if (targetHex === storedHex) return;
-    const timeout = setTimeout(() => updateSettings({ lastTargetHex: targetHex }), STORE_DELAY_MS);
+    if (targetHex === lastWrittenHex.current) return;
+    const timeout = setTimeout(() => {
+      lastWrittenHex.current = targetHex;
+      updateSettings({ lastTargetHex: targetHex });
+    }, STORE_DELAY_MS);
     return () => clearTimeout(timeout);
-  }, [storedHex, targetHex, updateSettings]);
+  }, [targetHex, updateSettings]);
 
   const sample = useSampleSource(acceptedHandover?.sampleId).data?.sample;
   return { targetHex, sampleId: sample?.hex === targetHex ? sample.id : undefined, setTargetHex };

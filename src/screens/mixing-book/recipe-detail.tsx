@@ -87,7 +87,7 @@ export function RecipeDetail({ recipe, paints, onDeleteStart }: RecipeDetailProp
         <MatchSummary
           matchPct={recipe.matchPct}
           isApproximate={effects.length > 0}
-          detail={`Saved ${formatRecipeDate(recipe.updatedAt)}`}
+          detail={`Saved ${formatRecipeDate(recipe.createdAt)}`}
         />
         <IngredientsCard recipe={recipe} paintA={paintA} paintB={paintB} />
       </View>

@@ -32,6 +32,39 @@ const CardLine = memo(function CardLine(props: {
   );
 });
 
+interface MixFiguresProps extends Pick<Suggestion, 'ratioA' | 'water' | 'matchPct'> {
+  paintA: Paint;
+  paintB: Paint;
+  isDifficult: boolean;
+}
+
+/** Takes plain values, because nearby targets often share all of them. */
+const MixFigures = memo(function MixFigures({
+  paintA,
+  paintB,
+  ratioA,
+  water,
+  matchPct,
+  isDifficult,
+}: MixFiguresProps): ReactElement {
+  return (
+    <View className="flex-1 gap-0.5">
+      <PaintName name={paintA.name} hex={paintA.hex} />
+      <PaintName name={paintB.name} hex={paintB.hex} />
+      <View className="flex-row items-end gap-2">
+        <View className="flex-1 gap-1 pt-[3px]">
+          <RatioBar paintAHex={paintA.hex} paintBHex={paintB.hex} ratioA={ratioA} />
+          <CardLine
+            text={formatSetting({ ratioA, water })}
+            trailingBadge={isDifficult ? 'difficult' : undefined}
+          />
+        </View>
+        <MatchFigure matchPct={matchPct} />
+      </View>
+    </View>
+  );
+});
+
 interface SuggestionCardProps {
   suggestion: Suggestion;
   paintA: Paint;
@@ -73,20 +106,14 @@ export function SuggestionCard({
           effects={effects}
           className="h-[74px] w-[74px]"
         />
-        <View className="flex-1 gap-0.5">
-          <PaintName name={paintA.name} hex={paintA.hex} />
-          <PaintName name={paintB.name} hex={paintB.hex} />
-          <View className="flex-row items-end gap-2">
-            <View className="flex-1 gap-1 pt-[3px]">
-              <RatioBar paintAHex={paintA.hex} paintBHex={paintB.hex} ratioA={ratioA} />
-              <CardLine
-                text={formatSetting(suggestion)}
-                trailingBadge={isDifficult ? 'difficult' : undefined}
-              />
-            </View>
-            <MatchFigure matchPct={matchPct} />
-          </View>
-        </View>
+        <MixFigures
+          paintA={paintA}
+          paintB={paintB}
+          ratioA={ratioA}
+          water={water}
+          matchPct={matchPct}
+          isDifficult={isDifficult}
+        />
       </View>
       <CardLine
         leadingBadge={caution ? 'approximate' : undefined}

@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
 import { createPalette } from '@/data/palettes';
+import { predictWashes } from '@/domain/mixing/predict-washes';
+import { spectralModel } from '@/domain/mixing/spectral-model';
+import type { Paint } from '@/domain/paint';
+import catalog from '../../../assets/catalog.json';
 import { seedStudioPalette } from '../../fixtures/create-seeded-services';
 import {
   DEEP_BLUE_HEX,
@@ -11,6 +15,7 @@ import { capture } from '../support/capture';
 import { openApp, seedBrowser } from '../support/open-app';
 import { test } from '../support/test';
 
+const ULTRAMARINE = catalog.paints.find(({ id }) => id === 'ds-french-ultramarine') as Paint;
 const LONG_NAME_PAINT_IDS = [
   'ds-sleeping-beauty-turquoise-genuine',
   'ds-enviro-friendly-yellow-iron-oxide',
@@ -31,7 +36,11 @@ test('suggestions and the editor', async ({ page }) => {
   await getFirstCard(page).waitFor();
   await capture(page, 'mix-suggestions', { allSizes: true });
 
-  await page.reload();
+  await page.getByLabel('Hex colour').fill(predictWashes(ULTRAMARINE, [30], spectralModel)[0]);
+  await page.getByText('One paint will do').waitFor();
+  await capture(page, 'mix-single-paint');
+
+  await openApp(page, '/mix?target=8FA863');
   await click(page, /^Switch palette/);
   await capture(page, 'mix-palette-sheet');
   await click(page, 'Close');

@@ -13,8 +13,8 @@ const RECIPES = [
   ['Shallow sea', 'water', '#74BFAE', 'ds-viridian', 'ds-cerulean-blue'],
   ['Dusk violet', 'shadow', '#86699A', 'ds-permanent-alizarin-crimson', 'ds-french-ultramarine'],
   ['Warm skin, light', 'portrait', '#F2C4A2', 'ds-yellow-ochre', 'ds-pyrrol-scarlet'],
-  ['Storm cloud', 'sky', '#858999', 'ds-french-ultramarine', 'ds-burnt-sienna'],
-  ['Sap green glaze', 'foliage', '#80AE6A', 'ds-new-gamboge', 'ds-prussian-blue'],
+  ['Storm cloud', 'sky', '#7C8CA3', 'ds-french-ultramarine', 'ds-paynes-gray'],
+  ['Sap green glaze', 'foliage', '#80AE6A', 'ds-sap-green', 'ds-cerulean-blue'],
 ];
 
 const click = (page: Page, name: string | RegExp) =>
