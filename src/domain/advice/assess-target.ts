@@ -45,7 +45,7 @@ export function assessTarget(
     const strength = wash.water === 0 ? 'at full strength' : `with ${wash.water}% water`;
     return {
       heading: 'One paint will do',
-      message: `${wash.name} alone, ${strength}, is a match of ${wash.matchPct}%.`,
+      message: `${wash.name} alone, ${strength}, gives a match of ${wash.matchPct}%.`,
     };
   }
   return {

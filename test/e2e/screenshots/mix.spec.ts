@@ -36,11 +36,8 @@ test('suggestions and the editor', async ({ page }) => {
   await getFirstCard(page).waitFor();
   await capture(page, 'mix-suggestions', { allSizes: true });
 
-  await page.getByLabel('Hex colour').fill(predictWashes(ULTRAMARINE, [30], spectralModel)[0]);
-  await page.getByText('One paint will do').waitFor();
-  await capture(page, 'mix-single-paint');
-
-  await openApp(page, '/mix?target=8FA863');
+  // A reload releases the heights that the rows kept from the large-text capture.
+  await page.reload();
   await click(page, /^Switch palette/);
   await capture(page, 'mix-palette-sheet');
   await click(page, 'Close');
@@ -52,12 +49,21 @@ test('suggestions and the editor', async ({ page }) => {
   await capture(page, 'mix-editor-swap');
 });
 
+test('a target that one paint reaches', async ({ page }) => {
+  const [washHex] = predictWashes(ULTRAMARINE, [30], spectralModel);
+  await seedBrowser(page, seedStudioPalette);
+  await openApp(page, `/mix?target=${washHex.slice(1)}`);
+  await page.getByText('One paint will do').waitFor();
+  await capture(page, 'mix-single-paint');
+});
+
 test('a difficult target', async ({ page }) => {
   await seedBrowser(page, seedWarmPalette);
   await openApp(page, `/mix?target=${DEEP_BLUE_HEX.slice(1)}`);
   await getFirstCard(page).waitFor();
   await capture(page, 'mix-difficult', { allSizes: true });
 
+  await page.reload();
   await click(page, 'Improve match');
   await page.getByText('Add to palette').first().waitFor();
   await capture(page, 'mix-improve-match', { allSizes: true });
