@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
@@ -11,10 +11,10 @@ import {
   recipeFormSchema,
   type RecipeFormValues,
 } from '@/domain/recipe';
-import { getSaveErrorMessage } from '@/domain/rule-error';
 import { countCharacters, normalizeName, normalizeText } from '@/domain/text';
 import { navigateBack } from '../routes';
 import { DiscardGuard } from '../shared/discard-guard';
+import { useSave } from '../shared/use-save';
 import { listDraftTags, TagField, type TagDraft } from './tag-field';
 
 type RecipeDraft = Omit<RecipeFormValues, 'tags'> & { tags: TagDraft };
@@ -52,21 +52,15 @@ export function RecipeForm({
     return { name, notes, tags: { addedTags: tags, text: '' } };
   });
   const [isSaved, setIsSaved] = useState(false);
-  const [saveError, setSaveError] = useState<string | null>(null);
-  /** Set at once, because a second tap can arrive before `isSubmitting` has rendered. */
-  const hasStartedSaving = useRef(false);
+  const { save, isSaving, saveError } = useSave();
 
   async function saveDraft(draft: RecipeDraft): Promise<void> {
-    if (hasStartedSaving.current) return;
-    hasStartedSaving.current = true;
-    setSaveError(null);
-    try {
+    // The form can still be submitted while its screen slides away.
+    if (isSaved) return;
+    await save(async () => {
       await onSave(convertDraftToValues(draft));
       setIsSaved(true);
-    } catch (error) {
-      hasStartedSaving.current = false;
-      setSaveError(getSaveErrorMessage(error));
-    }
+    });
   }
 
   const form = useFormik({ initialValues, validate: validateDraft, onSubmit: saveDraft });
@@ -85,11 +79,11 @@ export function RecipeForm({
       onBack={navigateBack}
       footer={
         <>
-          {saveError !== null && <Notice isError message={saveError} />}
+          {saveError !== undefined && <Notice isError message={saveError} />}
           {form.submitCount > 0 && !form.isValid && (
             <Notice message="Correct the field marked above, then save." />
           )}
-          <Button title={submitTitle} busy={form.isSubmitting} onPress={form.submitForm} />
+          <Button title={submitTitle} busy={isSaving} onPress={() => void form.submitForm()} />
         </>
       }
     >
