@@ -88,6 +88,7 @@ test('long names and specialist paints', async ({ page }) => {
   const [paintAId, , , paintBId] = LONG_NAME_PAINT_IDS;
   await openApp(page, getEditorUrl({ paintAId, paintBId, target: '8A7FB0', water: '30' }));
   await capture(page, 'mix-editor-long-names', { allSizes: true });
+  await page.reload();
   await page
     .getByText(/^Every match is an estimate/)
     .last()
