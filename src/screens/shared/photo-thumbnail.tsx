@@ -39,7 +39,7 @@ export function PhotoThumbnail({ photo, mark, className }: PhotoThumbnailProps):
         <>
           <Image
             source={{ uri }}
-            alt="Reference photo"
+            accessibilityLabel="Reference photo"
             style={StyleSheet.absoluteFill}
             contentPosition={position}
             // iOS otherwise decodes at full size first, and a disk cache would outlive a deletion.

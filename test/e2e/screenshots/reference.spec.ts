@@ -16,10 +16,23 @@ const POINTS = [
 const click = (page: Page, name: string | RegExp, role: 'button' | 'radio' | 'switch' = 'button') =>
   page.getByRole(role, { name }).first().click();
 
-async function openScene(page: Page, name: string, points = POINTS) {
+/** A barn in snow, underexposed and in blue light. */
+function drawDimSnowScene() {
+  const raster = createRaster(900, 600, (column, row) => {
+    const isRoof = row > 270 + Math.abs(column - 585) / 2 && row < 320;
+    if (isRoof) return '#2A2A33';
+    if (row >= 320 && row < 420 && Math.abs(column - 585) < 85) return '#4E2629';
+    if (row > 340 + 30 * Math.sin(column / 150))
+      return row > 520 + 20 * Math.sin(column / 90) ? '#596379' : '#687286';
+    return row > 230 + 50 * Math.sin(column / 110 + 2) ? '#1F3236' : '#47597A';
+  });
+  return encodePng(raster);
+}
+
+async function openScene(page: Page, file: Uint8Array, points = POINTS) {
   await seedBrowser(page, async (library) => {
     await seedStudioPalette(library);
-    await seedPhoto(library, loadScene(name), points);
+    await seedPhoto(library, file, points);
   });
   await openApp(page, '/reference');
   return createPhotoTouch(page);
@@ -51,13 +64,13 @@ test('first photo', async ({ page }) => {
 });
 
 test('sampling', async ({ page }) => {
-  await openScene(page, 'canyon');
+  await openScene(page, loadScene('canyon'));
   await page.getByText('% match').first().waitFor();
   await capture(page, 'reference-samples', { allSizes: true });
 });
 
 test('adjusting a sample', async ({ page }) => {
-  const touch = await openScene(page, 'canyon');
+  const touch = await openScene(page, loadScene('canyon'));
   await touch.hold([POINTS[2]], [{ x: 0.6, y: 0.55 }]);
   await capture(page, 'reference-dragging');
   await touch.release();
@@ -71,7 +84,7 @@ test('adjusting a sample', async ({ page }) => {
 });
 
 test('views', async ({ page }) => {
-  await openScene(page, 'tulips', []);
+  await openScene(page, loadScene('tulips'), []);
   await click(page, 'Suggest colours');
   await page.getByText('% match').first().waitFor();
   await capture(page, 'reference-suggested');
@@ -98,11 +111,11 @@ test('unreachable colors', async ({ page }) => {
 });
 
 test('white point', async ({ page }) => {
-  const touch = await openScene(page, 'pier_sunset');
+  const touch = await openScene(page, drawDimSnowScene());
   await click(page, 'Set white');
   await capture(page, 'reference-choosing-white');
 
-  await touch.tap({ x: 0.2, y: 0.49 });
+  await touch.tap({ x: 0.15, y: 0.72 });
   await expect(page.getByRole('button', { name: 'Undo white' })).toBeVisible();
   await capture(page, 'reference-white-set');
 });
