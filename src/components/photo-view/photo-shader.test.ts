@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { convertRgbToHex, type Rgb } from '@/domain/color/srgb';
 import { findBestMix } from '@/domain/mixing/find-suggestions';
 import { buildMixIndex } from '@/domain/mixing/mix-index';
+import { PAPER_HEX } from '@/domain/mixing/mix-settings';
 import { buildPaintTable } from '@/domain/photo/paint-table';
 import type { Raster } from '@/domain/photo/raster';
 import { computeTonalValue } from '@/domain/photo/values';
@@ -91,6 +92,18 @@ describe('My paints, with warm paints only', () => {
 
     const deltaEs = listDeltaEs(drawnHexes, (hex) => findBestMix(index, hex).predictedHex);
     expect(deltaEs.reduce((sum, deltaE) => sum + deltaE) / deltaEs.length).toBeLessThan(3);
+  });
+
+  test('white is left as bare paper', async () => {
+    const table = await runTask(buildPaintTable(await buildIndex()));
+
+    const drawnHexes = await drawRow(['#FFFFFF'], {
+      kind: 'paints',
+      table,
+      marksUnreachable: false,
+    });
+
+    expect(drawnHexes).toEqual([PAPER_HEX]);
   });
 
   test.each([

@@ -1,7 +1,8 @@
 import { convertHexToRgb, convertLinearRgbToHex, convertRgbToHex, type Rgb } from '../color/srgb';
 import { findBestMix } from '../mixing/find-suggestions';
-import { GOOD_MATCH_PCT } from '../mixing/match';
+import { computeMatchPct, GOOD_MATCH_PCT } from '../mixing/match';
 import type { MixIndex } from '../mixing/mix-index';
+import { PAPER_HEX } from '../mixing/mix-settings';
 import type { Suggestion } from '../mixing/suggestion';
 import type { Task } from '../task';
 import type { Raster } from './raster';
@@ -12,10 +13,15 @@ import { applyGains } from './white-correction';
 export const PAINT_TABLE_SIZE = 13;
 const COVERAGE_GRID_SIZE = 20;
 
-function requireBestMix(index: MixIndex, targetHex: string): Suggestion {
+/** Returns the best mix, or bare paper where that is nearer: a watercolor's white is unpainted. */
+function findNearestWash(
+  index: MixIndex,
+  targetHex: string,
+): Pick<Suggestion, 'predictedHex' | 'matchPct'> {
   const mix = findBestMix(index, targetHex);
   if (!mix) throw new Error(`Expected index to have 2 or more paints, not ${index.paints.length}.`);
-  return mix;
+  const paperMatchPct = computeMatchPct(PAPER_HEX, targetHex);
+  return paperMatchPct > mix.matchPct ? { predictedHex: PAPER_HEX, matchPct: paperMatchPct } : mix;
 }
 
 /**
@@ -33,7 +39,7 @@ export function* buildPaintTable(index: MixIndex): Task<Raster> {
     const green = Math.floor(entry / width);
     const blue = Math.floor((entry % width) / PAINT_TABLE_SIZE);
     const targetHex = convertRgbToHex([red * levelStep, green * levelStep, blue * levelStep]);
-    const { predictedHex, matchPct } = requireBestMix(index, targetHex);
+    const { predictedHex, matchPct } = findNearestWash(index, targetHex);
     rgba.set([...convertHexToRgb(predictedHex), 255], 4 * entry);
     rgba.set([matchPct, matchPct, matchPct, 255], 4 * (entryCount + entry));
     yield entry / entryCount;
@@ -51,7 +57,7 @@ export function* measureReachablePct(index: MixIndex, raster: Raster, gains: Rgb
       y: (Math.floor(pointIndex / COVERAGE_GRID_SIZE) + 0.5) / COVERAGE_GRID_SIZE,
     };
     const targetHex = convertLinearRgbToHex(applyGains(sampleLinearRgb(raster, point), gains));
-    if (requireBestMix(index, targetHex).matchPct >= GOOD_MATCH_PCT) reachableCount++;
+    if (findNearestWash(index, targetHex).matchPct >= GOOD_MATCH_PCT) reachableCount++;
     yield pointIndex / pointCount;
   }
   return Math.round((100 * reachableCount) / pointCount);
