@@ -1,10 +1,8 @@
 import { router, type Href } from 'expo-router';
 
-/** Screens without parameters. The first five are the tabs' first screens. */
+/** Screens without parameters. To reach another tab's first screen, use useOpenTab. */
 export const ROUTES = {
   palettes: '/palettes',
-  catalog: '/catalog',
-  mix: '/mix',
   reference: '/reference',
   mixingBook: '/mixing-book',
   photos: '/photos',
@@ -57,10 +55,6 @@ export function getMatchPaintHref(params: { paletteId?: string; paintId?: string
 /** Opens in the current tab. `paletteId` is the palette that the paint was opened from. */
 export function getPaintHref(paintId: string, paletteId?: string): Href {
   return createHref('/paints/[paintId]', { paintId, paletteId });
-}
-
-export function getMixHref(targetHex: string, sampleId?: string): Href {
-  return createHref(ROUTES.mix, { target: targetHex.slice(1), sampleId });
 }
 
 /** Opens in the current tab. */

@@ -1,0 +1,21 @@
+import { sql } from 'kysely';
+import { capture } from '../support/capture';
+import { openApp, seedBrowser } from '../support/open-app';
+import { test } from '../support/test';
+
+test('a link to no screen', async ({ page }) => {
+  await openApp(page, '/no-such-page');
+  await capture(page, 'shell-not-found');
+});
+
+test('a database from a newer version', async ({ page }) => {
+  await seedBrowser(page, ({ db }) => sql`pragma user_version = 99`.execute(db));
+  await openApp(page);
+  await capture(page, 'shell-newer-database');
+});
+
+test('a database that cannot be opened', async ({ page }) => {
+  await seedBrowser(page, ({ db }) => sql`drop table settings`.execute(db));
+  await openApp(page);
+  await capture(page, 'shell-startup-error', { allSizes: true });
+});
