@@ -1,67 +1,28 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { Library } from '@/data/library';
 import { listPaints } from '@/data/paints';
 import { createPalette } from '@/data/palettes';
 import { openApp, openTab, seedBrowser } from '../support/open-app';
+import { failBrowserWrites } from '../support/storage-faults';
 import { expect, test } from '../support/test';
-
-interface Point {
-  x: number;
-  y: number;
-}
+import { getCenter, startTouch, swipe } from '../support/touch-gestures';
 
 /** Longer than the grid's drag delay and its animations. */
 const HOLD_MS = 900;
-const MOVE_STEP_COUNT = 12;
-
-/** Presses a finger on `start`. The events are real touches, so the browser also scrolls. */
-async function startTouch(page: Page, start: Point) {
-  const session = await page.context().newCDPSession(page);
-  let current = start;
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
-  return {
-    async moveTo(end: Point) {
-      const from = current;
-      for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
-        const fraction = step / MOVE_STEP_COUNT;
-        current = {
-          x: from.x + (end.x - from.x) * fraction,
-          y: from.y + (end.y - from.y) * fraction,
-        };
-        await session.send('Input.dispatchTouchEvent', {
-          type: 'touchMove',
-          touchPoints: [current],
-        });
-      }
-    },
-    release: () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
-  };
-}
-
-/** Starts and moves a touch in one burst, so that a slow machine cannot turn it into a hold. */
-async function swipe(page: Page, start: Point, offset: Point) {
-  const session = await page.context().newCDPSession(page);
-  const points = Array.from({ length: MOVE_STEP_COUNT + 1 }, (_, step) => ({
-    x: start.x + (offset.x * step) / MOVE_STEP_COUNT,
-    y: start.y + (offset.y * step) / MOVE_STEP_COUNT,
-  }));
-  const sendPoint = (point: Point, index: number) =>
-    session.send('Input.dispatchTouchEvent', {
-      type: index === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [point],
-    });
-  await Promise.all(points.slice(0, 6).map(sendPoint));
-  for (const point of points.slice(6)) await sendPoint(point, 1);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
-
-async function getCenter(locator: Locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
+const SAVE_FAILED_MESSAGE = "Couldn't save – try again";
 
 function getTile(page: Page, name: string) {
   return page.getByRole('button', { name: `${name}, ` });
+}
+
+/** Holds the tile `name`, drags it onto the tile `targetName` and drops it. */
+async function dragTile(page: Page, name: string, targetName: string) {
+  const target = await getCenter(getTile(page, targetName));
+  const touch = await startTouch(page, await getCenter(getTile(page, name)));
+  await page.waitForTimeout(HOLD_MS);
+  await touch.moveTo(target);
+  await page.waitForTimeout(HOLD_MS);
+  await touch.release();
 }
 
 /** Returns `names` in the order in which their tiles are drawn. */
@@ -89,10 +50,10 @@ async function openFullPalette(page: Page) {
     };
   });
   await openApp(page, `/palettes/${paletteId}`);
-  // The grid accepts a drag once it has measured its tiles and positions them absolutely.
+  // The grid accepts a drag once it has mounted, measured and positioned every tile.
   await page.waitForFunction(
     (tile) => tile.closest('[style*="position: absolute"]') !== null,
-    await getTile(page, names[0]).elementHandle(),
+    await getTile(page, names[59]).elementHandle(),
   );
   await page.waitForTimeout(HOLD_MS);
   return names;
@@ -126,12 +87,7 @@ test('a tap on a paint opens its sheet', async ({ page }) => {
 
 test('a hold and a drag to the left reorders, is stored, and removes nothing', async ({ page }) => {
   const [first, second, third] = await openFullPalette(page);
-  const target = await getCenter(getTile(page, first));
-  const touch = await startTouch(page, await getCenter(getTile(page, third)));
-  await page.waitForTimeout(HOLD_MS);
-  await touch.moveTo(target);
-  await page.waitForTimeout(HOLD_MS);
-  await touch.release();
+  await dragTile(page, third, first);
   await page.waitForTimeout(HOLD_MS);
   await expect(page.getByRole('dialog')).toBeHidden();
 
@@ -145,12 +101,7 @@ test('a hold and a drag to the left reorders, is stored, and removes nothing', a
 test('a hold and a drag downward reorders without scrolling', async ({ page }) => {
   const names = await openFullPalette(page);
   const { y: initialY } = await getTile(page, names[2]).boundingBox();
-  const target = await getCenter(getTile(page, names[6]));
-  const touch = await startTouch(page, await getCenter(getTile(page, names[3])));
-  await page.waitForTimeout(HOLD_MS);
-  await touch.moveTo(target);
-  await page.waitForTimeout(HOLD_MS);
-  await touch.release();
+  await dragTile(page, names[3], names[6]);
 
   await expect.poll(() => getDrawnOrder(page, [names[3], names[6]])).toEqual([names[6], names[3]]);
   expect((await getTile(page, names[2]).boundingBox()).y).toBe(initialY);
@@ -173,6 +124,27 @@ test('a swipe to the left removes a paint, and Undo puts it back', async ({ page
   await page.getByRole('button', { name: 'Undo' }).tap();
   await expect(getTile(page, names[1])).toBeVisible();
   await expect.poll(() => getDrawnOrder(page, names)).toEqual(names);
+});
+
+test('a drag that cannot be saved returns the tiles to their stored order', async ({ page }) => {
+  const names = (await openFullPalette(page)).slice(0, 3);
+  await failBrowserWrites(page);
+
+  await dragTile(page, names[2], names[0]);
+
+  await expect(page.getByText(SAVE_FAILED_MESSAGE)).toBeVisible();
+  await expect.poll(() => getDrawnOrder(page, names)).toEqual(names);
+});
+
+test('a swipe that cannot be saved slides the tile back', async ({ page }) => {
+  const [, name] = await openFullPalette(page);
+  const start = await getCenter(getTile(page, name));
+  await failBrowserWrites(page);
+
+  await swipe(page, start, { x: -110, y: 0 });
+
+  await expect(page.getByText(SAVE_FAILED_MESSAGE)).toBeVisible();
+  await expect.poll(() => getCenter(getTile(page, name))).toEqual(start);
 });
 
 test('a swipe that starts in the first column has room to remove', async ({ page }) => {

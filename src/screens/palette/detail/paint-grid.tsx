@@ -1,6 +1,6 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Animated, { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import Sortable, {
   type SortableGridDragEndParams,
   type SortableGridRenderItem,
@@ -8,13 +8,17 @@ import Sortable, {
 import { playHapticTick } from '@/components/haptics';
 import type { Paint } from '@/domain/paint';
 import { PaintTile, type PaintTileHandlers } from './paint-tile';
-import { useCaptionHeights } from './use-caption-heights';
 import { useColumnCount } from './use-column-count';
+import { useDroppedOrder } from './use-dropped-order';
+import { useMountedCount } from './use-mounted-count';
+import { useNameHeights } from './use-name-heights';
 
 const GAP = 8;
 /** A touch that rests this long is a drag. One that moves sooner is a swipe or a scroll. */
 const DRAG_DELAY_MS = 300;
 const DRAG_SLOP = 8;
+/** The sortable grid is not virtualized, and mounting every tile at once would block input. */
+const BATCH_ROW_COUNT = 2;
 
 interface PaintGridProps extends PaintTileHandlers {
   paints: Paint[];
@@ -24,62 +28,84 @@ interface PaintGridProps extends PaintTileHandlers {
   children: ReactNode;
 }
 
-export function PaintGrid({
-  paints,
+interface SortableTilesProps extends PaintGridProps {
+  columnCount: number;
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+}
+
+function SortableTiles({
+  paints: savedPaints,
+  columnCount,
+  scrollRef,
   onReorder,
   onSelect,
   onMove,
   onRemove,
   children,
-}: PaintGridProps): ReactElement {
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const [columnCount, columnProbe] = useColumnCount(paints, GAP);
-  const [captionHeights, handleCaptionLayout] = useCaptionHeights(paints, columnCount);
-  // The grid keeps a dragged order until its data changes, so a failed save must remount it.
-  const [failureCount, setFailureCount] = useState(0);
+}: SortableTilesProps): ReactElement | null {
+  const [paints, saveDroppedOrder] = useDroppedOrder(savedPaints, onReorder);
+  const mountedCount = useMountedCount(paints.length, BATCH_ROW_COUNT * columnCount);
+  const mountedPaints = useMemo(() => paints.slice(0, mountedCount), [mountedCount, paints]);
+  const isFullyMounted = mountedCount === paints.length;
+  const [nameHeights, handleNameLayout] = useNameHeights(paints, columnCount);
 
-  async function handleDragEnd(drag: SortableGridDragEndParams<Paint>): Promise<void> {
-    if (drag.fromIndex === drag.toIndex) return;
-    if (!(await onReorder(drag.indexToKey))) setFailureCount((count) => count + 1);
+  function handleDragEnd(drag: SortableGridDragEndParams<Paint>): void {
+    if (drag.fromIndex !== drag.toIndex) saveDroppedOrder(drag.data);
   }
 
   const renderTile = useCallback<SortableGridRenderItem<Paint>>(
     ({ item, index }) => (
       <PaintTile
         paint={item}
-        captionHeight={captionHeights[Math.floor(index / columnCount)]}
-        onMeasure={handleCaptionLayout}
+        nameHeight={nameHeights[Math.floor(index / columnCount)]}
+        onNameLayout={handleNameLayout}
         onSelect={onSelect}
         onMove={onMove}
         onRemove={onRemove}
       />
     ),
-    [captionHeights, columnCount, handleCaptionLayout, onMove, onRemove, onSelect],
+    [columnCount, handleNameLayout, nameHeights, onMove, onRemove, onSelect],
   );
 
+  if (mountedCount === 0) return null;
+  return (
+    <>
+      <Sortable.Grid
+        data={mountedPaints}
+        renderItem={renderTile}
+        columns={columnCount}
+        columnGap={GAP}
+        rowGap={GAP}
+        scrollableRef={scrollRef}
+        sortEnabled={isFullyMounted}
+        dragActivationDelay={DRAG_DELAY_MS}
+        dragActivationFailOffset={DRAG_SLOP}
+        activeItemScale={1.06}
+        inactiveItemOpacity={1}
+        enableActiveItemSnap={false}
+        onDragStart={playHapticTick}
+        onOrderChange={playHapticTick}
+        onDragEnd={handleDragEnd}
+      />
+      {isFullyMounted && children}
+    </>
+  );
+}
+
+export function PaintGrid(props: PaintGridProps): ReactElement {
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const [columnCount, columnProbe] = useColumnCount(props.paints, GAP);
   return (
     <Animated.ScrollView ref={scrollRef}>
       <View className="px-5 pb-4">
         {columnProbe}
-        <Sortable.Grid
+        <SortableTiles
           // The grid would keep stale cell positions when `columns` changes.
-          key={`${columnCount}-${failureCount}`}
-          data={paints}
-          renderItem={renderTile}
-          columns={columnCount}
-          columnGap={GAP}
-          rowGap={GAP}
-          scrollableRef={scrollRef}
-          dragActivationDelay={DRAG_DELAY_MS}
-          dragActivationFailOffset={DRAG_SLOP}
-          activeItemScale={1.06}
-          inactiveItemOpacity={1}
-          enableActiveItemSnap={false}
-          onDragStart={playHapticTick}
-          onOrderChange={playHapticTick}
-          onDragEnd={handleDragEnd}
+          key={columnCount}
+          {...props}
+          columnCount={columnCount}
+          scrollRef={scrollRef}
         />
-        {children}
       </View>
     </Animated.ScrollView>
   );

@@ -11,7 +11,7 @@ import type { Paint } from '@/domain/paint';
 import { PaintSwatch } from '../../shared/paint-swatch';
 import { abbreviatePigments, listPaintTraits } from '../describe-paints';
 import { SwipeToRemove } from './swipe-to-remove';
-import type { CaptionLayoutHandler } from './use-caption-heights';
+import type { NameLayoutHandler } from './use-name-heights';
 
 const ACCESSIBILITY_ACTIONS = [
   { name: 'moveEarlier', label: 'Move earlier' },
@@ -29,15 +29,15 @@ export interface PaintTileHandlers {
 
 interface PaintTileProps extends PaintTileHandlers {
   paint: Paint;
-  /** The height of the tallest caption in the tile's row. */
-  captionHeight: number;
-  onMeasure: CaptionLayoutHandler;
+  /** The height of the tallest name in the tile's row. */
+  nameHeight: number;
+  onNameLayout: NameLayoutHandler;
 }
 
 export const PaintTile = memo(function PaintTile({
   paint,
-  captionHeight,
-  onMeasure,
+  nameHeight,
+  onNameLayout,
   onSelect,
   onMove,
   onRemove,
@@ -65,26 +65,23 @@ export const PaintTile = memo(function PaintTile({
           onPress={handlePress}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
-          className="gap-1 p-1 pb-1.5"
+          className="p-1 pb-1.5"
         >
           <PaintSwatch paint={paint} className="aspect-[1.7] max-h-28 w-full" />
-          <View style={{ minHeight: captionHeight }} className="justify-between px-[3px]">
+          <View style={{ minHeight: nameHeight }} className="mt-1 px-[3px]">
             <Text
               variant="captionMedium"
               className="tracking-[-0.3px]"
-              onLayout={(event) => onMeasure(paint.id, 'name', event)}
+              onLayout={(event) => onNameLayout(paint.id, event)}
             >
               {paint.name}
             </Text>
-            <View
-              onLayout={(event) => onMeasure(paint.id, 'pigments', event)}
-              className="min-h-[22px] flex-row items-center justify-between gap-1"
-            >
-              <Text variant="micro" tone="muted" className="shrink">
-                {abbreviatePigments(paint)}
-              </Text>
-              <SpecialistBadges paint={paint} />
-            </View>
+          </View>
+          <View className="min-h-[22px] flex-row items-center justify-between gap-1 px-[3px]">
+            <Text variant="micro" tone="muted" className="shrink">
+              {abbreviatePigments(paint)}
+            </Text>
+            <SpecialistBadges paint={paint} />
           </View>
         </Touchable>
       </Card>

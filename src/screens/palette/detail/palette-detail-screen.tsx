@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
@@ -37,6 +37,8 @@ interface PaletteDetailProps {
 
 function PaletteDetail({ palette, onShowOptions }: PaletteDetailProps): ReactElement {
   const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('paints');
+  // The control answers a tap before the next section has rendered.
+  const shownSection = useDeferredValue(section);
   const { width, fontScale } = useWindowDimensions();
   const singleRowWidth =
     (countCharacters(palette.name) * LARGE_TITLE_CHARACTER_WIDTH + HEADER_CONTROLS_WIDTH) *
@@ -54,7 +56,7 @@ function PaletteDetail({ palette, onShowOptions }: PaletteDetailProps): ReactEle
       onBack={navigateBack}
       actions={isSingleRow && toggle}
       scrolls={false}
-      footer={section === 'paints' && <AddPaintButtons palette={palette} />}
+      footer={shownSection === 'paints' && <AddPaintButtons palette={palette} />}
     >
       <View className="gap-2 px-5 pb-3">
         {!isSingleRow && (
@@ -67,9 +69,11 @@ function PaletteDetail({ palette, onShowOptions }: PaletteDetailProps): ReactEle
         )}
         <SegmentedControl label="View" options={SECTIONS} value={section} onChange={setSection} />
       </View>
-      {section === 'paints' && <PalettePaints palette={palette} onShowOptions={onShowOptions} />}
-      {section === 'chart' && <MixingChart palette={palette} />}
-      {section === 'range' && <ColorRange palette={palette} />}
+      {shownSection === 'paints' && (
+        <PalettePaints palette={palette} onShowOptions={onShowOptions} />
+      )}
+      {shownSection === 'chart' && <MixingChart palette={palette} />}
+      {shownSection === 'range' && <ColorRange palette={palette} />}
     </Screen>
   );
 }

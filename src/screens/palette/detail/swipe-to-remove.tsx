@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -27,10 +27,31 @@ interface SwipeToRemoveProps {
   children: ReactNode;
 }
 
+function RemovalUnderlay({ offsetX }: Pick<SwipeToRemoveProps, 'offsetX'>): ReactElement {
+  useAnimatedReaction(
+    () => offsetX.get() <= -REMOVAL_DISTANCE,
+    (isPastThreshold, wasPastThreshold) => {
+      if (isPastThreshold && !wasPastThreshold) scheduleOnRN(playHapticTick);
+    },
+  );
+  const opacityStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(1, -offsetX.get() / REMOVAL_DISTANCE),
+  }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, opacityStyle]}>
+      <View className="flex-1 items-end justify-center rounded-card bg-danger pr-3.5">
+        <Icon icon={Trash} tone="card" />
+      </View>
+    </Animated.View>
+  );
+}
+
 /** Only a leftward swipe removes, because a rightward one is the system's back gesture. */
 export function SwipeToRemove({ offsetX, onRemove, children }: SwipeToRemoveProps): ReactElement {
   // `translationX` restarts when the gesture activates, which would lose the start of a fast swipe.
   const touchStartX = useSharedValue(0);
+  // The underlay mounts at the first swipe, because most tiles never need it.
+  const [hasUnderlay, setHasUnderlay] = useState(false);
   const finishSwipe = useCallback(async () => {
     if (!(await onRemove())) offsetX.set(withTiming(0));
   }, [offsetX, onRemove]);
@@ -42,6 +63,7 @@ export function SwipeToRemove({ offsetX, onRemove, children }: SwipeToRemoveProp
         .failOffsetX(SWIPE_SLOP)
         .failOffsetY([-SWIPE_SLOP, SWIPE_SLOP])
         .onBegin((event) => touchStartX.set(event.absoluteX))
+        .onStart(() => scheduleOnRN(setHasUnderlay, true))
         .onUpdate((event) => offsetX.set(Math.min(0, event.absoluteX - touchStartX.get())))
         .onEnd((event, isCompleted) => {
           const shouldRemove =
@@ -52,25 +74,12 @@ export function SwipeToRemove({ offsetX, onRemove, children }: SwipeToRemoveProp
     [finishSwipe, offsetX, touchStartX],
   );
 
-  useAnimatedReaction(
-    () => offsetX.get() <= -REMOVAL_DISTANCE,
-    (isPastThreshold, wasPastThreshold) => {
-      if (isPastThreshold && !wasPastThreshold) scheduleOnRN(playHapticTick);
-    },
-  );
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
-  const underlayStyle = useAnimatedStyle(() => ({
-    opacity: Math.min(1, -offsetX.get() / REMOVAL_DISTANCE),
-  }));
 
   return (
     <GestureDetector gesture={swipeGesture} touchAction="pan-y">
       <View collapsable={false} className="overflow-hidden rounded-card">
-        <Animated.View style={[StyleSheet.absoluteFill, underlayStyle]}>
-          <View className="flex-1 items-end justify-center rounded-card bg-danger pr-3.5">
-            <Icon icon={Trash} tone="card" />
-          </View>
-        </Animated.View>
+        {hasUnderlay && <RemovalUnderlay offsetX={offsetX} />}
         <Animated.View style={contentStyle}>{children}</Animated.View>
       </View>
     </GestureDetector>
