@@ -2,6 +2,7 @@ import { z } from 'zod';
 import catalog from '../../../assets/catalog.json';
 import { paintSchema } from '../paint';
 import { COLLECTIONS } from './collections';
+import { MATERIALS_BY_PAINT_ID } from './paint-materials';
 import { getPigmentName } from './pigment-names';
 import { STARTER_SETS } from './starter-sets';
 
@@ -40,6 +41,11 @@ describe('the bundled catalog', () => {
   it('has a name for every pigment code', () => {
     const codes = paints.flatMap(({ pigments }) => pigments);
     expect(codes.filter((code) => getPigmentName(code) === null)).toEqual([]);
+  });
+
+  it('names a material only for paints that have no pigment code', () => {
+    const paintIds = Object.keys(MATERIALS_BY_PAINT_ID);
+    expect(paintIds.filter((id) => findPaint(id)?.pigments.length !== 0)).toEqual([]);
   });
 
   it('puts every paint in a listed collection', () => {

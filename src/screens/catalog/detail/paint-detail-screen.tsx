@@ -12,7 +12,6 @@ import {
   getSpecialistNotice,
   listPaintProperties,
 } from '@/domain/catalog/paint-properties';
-import { getPigmentName } from '@/domain/catalog/pigment-names';
 import type { Paint } from '@/domain/paint';
 import type { Palette } from '@/domain/palette';
 import { usePaints } from '@/hooks/use-paints';
@@ -24,25 +23,11 @@ import { getPaintOrigin } from '../paint-text';
 import { FactList } from './fact-list';
 import { MatchPaintRow } from './match-paint-row';
 import { PaletteChooser } from './palette-chooser';
+import { PigmentSection } from './pigment-section';
 import { Section } from './section';
 import { SimilarPaints } from './similar-paints';
 import { useCloseAfterDeletion } from './use-close-after-deletion';
 import { WashCard } from './wash-card';
-
-function PigmentSection({ pigments }: Pick<Paint, 'pigments'>): ReactElement {
-  const facts = pigments.map((code) => ({ label: code, value: getPigmentName(code) ?? '' }));
-  return (
-    <Section title={pigments.length === 1 ? 'Single pigment' : 'Pigments'}>
-      {pigments.length > 0 ? (
-        <FactList facts={facts} />
-      ) : (
-        <Text variant="note" tone="muted">
-          No pigment code is listed for this paint.
-        </Text>
-      )}
-    </Section>
-  );
-}
 
 interface PaintDetailProps {
   paint: Paint;
@@ -81,7 +66,7 @@ function PaintDetail({ paint, paints, palettes, sourcePaletteId }: PaintDetailPr
       )}
       {specialistNotice !== null && <Notice message={specialistNotice} />}
       <MatchPaintRow paintId={paint.id} palettes={palettes} sourcePaletteId={sourcePaletteId} />
-      <PigmentSection pigments={paint.pigments} />
+      <PigmentSection paint={paint} />
       <Section title="At the brush">
         <FactList facts={listPaintProperties(paint)} />
       </Section>
