@@ -1,41 +1,43 @@
-// Writes assets/licenses.json from the dependencies in package.json. Run it after changing them.
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+// Writes assets/licenses.json from the source maps of `npm run export:phones`, so that it lists the
+// packages that are in a phone bundle. Run both after changing dependencies.
+import assert from 'node:assert/strict';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 
-import packageJson from '../package.json';
+import { groupLicenses, type PackageLicense } from './licenses/group-licenses';
+import { PHONE_PLATFORMS, readPhoneBundle } from './read-phone-bundle';
 
 const OUTPUT_PATH = 'assets/licenses.json';
-const COPYRIGHT_LINE = /^\s*(Copyright (?:\(c\)|©|\d).*?)(?:\s*[(<]?https?:.*|\s*<.*)?$/im;
+const PACKAGE_DIRECTORY_PATTERN = /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+/;
+const LICENSE_FILE_PATTERN = /^licen[cs]e/i;
 
-interface Notice {
-  packageNames: string[];
-  copyright: string | null;
+/** React Native Skia links Skia itself but omits its license, which Skia's own package carries. */
+const SKIA_LICENSE: PackageLicense = {
+  packageName: 'Skia',
+  licenseId: 'BSD-3-Clause',
+  fileText: readFileSync('node_modules/canvaskit-wasm/LICENSE', 'utf8'),
+};
+
+function listBundledDirectories(): string[] {
+  const directories = PHONE_PLATFORMS.flatMap((platform) => readPhoneBundle(platform).sources)
+    .flatMap((source) => PACKAGE_DIRECTORY_PATTERN.exec(source) ?? [])
+    // A package with its own source maps can name paths that are not installed.
+    .filter((directory) => existsSync(`${directory}/package.json`));
+  return [...new Set(directories)].sort();
 }
 
-/** A font package has a second file for the typeface's own license, which is the one to show. */
-function readCopyright(directory: string): string | null {
-  const fileName = readdirSync(directory)
-    .filter((name) => /^licen[cs]e/i.test(name))
-    .sort()
-    .pop();
-  if (!fileName) return null;
-  return COPYRIGHT_LINE.exec(readFileSync(join(directory, fileName), 'utf8'))?.[1] ?? null;
+/** A font package declares "MIT AND OFL-1.1", and has a file for each in the same order. */
+function readPackageLicenses(directory: string): PackageLicense[] {
+  const { name, license } = JSON.parse(readFileSync(`${directory}/package.json`, 'utf8'));
+  assert.equal(typeof license, 'string', `${directory}/package.json has no "license" string.`);
+  const fileNames = readdirSync(directory)
+    .filter((fileName) => LICENSE_FILE_PATTERN.test(fileName))
+    .sort();
+  return (license as string).split(' AND ').map((licenseId, index) => ({
+    packageName: name,
+    licenseId,
+    fileText: fileNames[index] ? readFileSync(`${directory}/${fileNames[index]}`, 'utf8') : null,
+  }));
 }
 
-const noticesByLicense = new Map<string, Notice[]>();
-for (const packageName of Object.keys(packageJson.dependencies)) {
-  const directory = join('node_modules', packageName);
-  const { license } = JSON.parse(readFileSync(join(directory, 'package.json'), 'utf8'));
-  const copyright = readCopyright(directory);
-
-  const notices = noticesByLicense.get(license) ?? [];
-  noticesByLicense.set(license, notices);
-  const sharedNotice = notices.find(
-    (notice) => copyright !== null && notice.copyright === copyright,
-  );
-  if (sharedNotice) sharedNotice.packageNames.push(packageName);
-  else notices.push({ packageNames: [packageName], copyright });
-}
-
-const groups = [...noticesByLicense].map(([license, notices]) => ({ license, notices }));
-writeFileSync(OUTPUT_PATH, `${JSON.stringify(groups, null, 2)}\n`);
+const packageLicenses = [...listBundledDirectories().flatMap(readPackageLicenses), SKIA_LICENSE];
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(groupLicenses(packageLicenses), null, 2)}\n`);

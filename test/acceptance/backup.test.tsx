@@ -37,7 +37,7 @@ describe('Settings', () => {
     ['Privacy', 'Nothing is collected'],
     ['How matches are estimated', 'A match is an estimate'],
     ['Data credits', /not affiliated/],
-    ['Open-source licences', 'kysely'],
+    ['Open-source licences', 'Skia'],
   ])('opens %s', async (title, text) => {
     await renderApp({ url: '/settings' });
 
@@ -45,6 +45,15 @@ describe('Settings', () => {
 
     expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
     expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  test('a license opens with its terms and its packages', async () => {
+    await renderApp({ url: '/settings/licenses' });
+
+    await press('Apache-2.0 licence');
+
+    expect(await screen.findByText(/TERMS AND CONDITIONS FOR USE/)).toBeOnTheScreen();
+    expect(screen.getAllByText(/formik/)).toHaveLength(2);
   });
 
   test('shows the version', async () => {
