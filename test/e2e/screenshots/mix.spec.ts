@@ -5,12 +5,7 @@ import { spectralModel } from '@/domain/mixing/spectral-model';
 import type { Paint } from '@/domain/paint';
 import catalog from '../../../assets/catalog.json';
 import { seedStudioPalette } from '../../fixtures/create-seeded-services';
-import {
-  DEEP_BLUE_HEX,
-  getEditorUrl,
-  seedWarmPalette,
-  YELLOW_ID,
-} from '../../fixtures/seed-mixing';
+import { DEEP_BLUE_HEX, getEditorUrl, seedWarmPalette } from '../../fixtures/seed-mixing';
 import { capture } from '../support/capture';
 import { openApp, seedBrowser } from '../support/open-app';
 import { test } from '../support/test';
@@ -22,6 +17,7 @@ const LONG_NAME_PAINT_IDS = [
   'generic-pearl-rose',
   'ds-opera-pink',
 ];
+const ADD_BUTTON_NAME = /^Add .* to palette$/;
 
 const getFirstCard = (page: Page) => page.getByRole('button', { name: /% match, / }).first();
 const click = (page: Page, name: string | RegExp) =>
@@ -65,12 +61,12 @@ test('a difficult target', async ({ page }) => {
 
   await page.reload();
   await click(page, 'Improve match');
-  await page.getByText('Add to palette').first().waitFor();
+  await page.getByRole('button', { name: ADD_BUTTON_NAME }).first().waitFor();
   await capture(page, 'mix-improve-match', { allSizes: true });
   await click(page, 'Close');
 
   await getFirstCard(page).click();
-  await page.getByText('Add to palette').last().scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: ADD_BUTTON_NAME }).last().scrollIntoViewIfNeeded();
   await capture(page, 'mix-editor-improve-match');
 });
 
@@ -94,13 +90,4 @@ test('long names and specialist paints', async ({ page }) => {
     .last()
     .scrollIntoViewIfNeeded();
   await capture(page, 'mix-editor-cautions');
-});
-
-test('too few paints', async ({ page }) => {
-  await seedBrowser(page, (library) =>
-    createPalette(library, { name: 'Studio', paintIds: [YELLOW_ID] }),
-  );
-  await openApp(page, '/mix');
-  await page.getByText(/at least 2 paints/).waitFor();
-  await capture(page, 'mix-too-few-paints');
 });

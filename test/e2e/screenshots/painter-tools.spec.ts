@@ -7,6 +7,7 @@ import { seedStudioPalette } from '../../fixtures/create-seeded-services';
 import { createStripedRaster, encodePng } from '../../fixtures/image-files';
 import { seedCatalogPalette } from '../../fixtures/seed-catalog-palette';
 import { seedPhoto } from '../../fixtures/seed-photo';
+import { failAllocations, stallTaskAtProgress } from '../support/app-states';
 import { capture } from '../support/capture';
 import { openApp, seedBrowser } from '../support/open-app';
 import { dragChart, locateChart, openPalette, selectSegment } from '../support/painter-tools';
@@ -54,20 +55,6 @@ async function capAxisLabels(page: Page) {
 
 async function scrollToText(page: Page, text: string) {
   await page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
-}
-
-/** Background tasks pause with zero-delay timeouts, so dropping those leaves a task unfinished. */
-async function stallBackgroundTasks(page: Page) {
-  await page.evaluate(() => {
-    const setRealTimeout = window.setTimeout;
-    const isTaskPause = (handler) => String(handler).includes('[native code]');
-    let remainingPauseCount = 25;
-    window.setTimeout = (handler, delay, ...args) =>
-      delay === 0 && isTaskPause(handler) && remainingPauseCount-- <= 0
-        ? 0
-        : setRealTimeout(handler, delay, ...args);
-    setRealTimeout(() => (window.setTimeout = setRealTimeout), 2000);
-  });
 }
 
 test('chart and range with 12 paints', async ({ page }) => {
@@ -124,23 +111,15 @@ test('chart and range with too few paints', async ({ page }) => {
 
 test('range while it is measured', async ({ page }) => {
   await openPalette(page, (library) => seedCatalogPalette(library, 40));
-  await stallBackgroundTasks(page);
+  await stallTaskAtProgress(page, 10);
   await selectSegment(page, 'Colour range');
-  await page.waitForTimeout(2500);
+  await page.locator('[role="progressbar"]:not([aria-valuenow="0"])').waitFor();
   await capture(page, 'range-loading');
 });
 
 test('range after an allocation fails', async ({ page }) => {
   await openPalette(page, seedStudioPalette);
-  await page.evaluate(() => {
-    const RealInt32Array = window.Int32Array;
-    window.Int32Array = new Proxy(RealInt32Array, {
-      construct(_, args) {
-        if (typeof args[0] === 'number') throw new RangeError('Array buffer allocation failed');
-        return new RealInt32Array(...args);
-      },
-    });
-  });
+  await failAllocations(page);
   await selectSegment(page, 'Colour range');
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await capture(page, 'range-error');
