@@ -1,4 +1,3 @@
-import { describeColor } from '../color/describe-color';
 import { findBestSinglePaint } from '../mixing/find-suggestions';
 import { GOOD_MATCH_PCT } from '../mixing/match';
 import type { MixIndex } from '../mixing/mix-index';
@@ -10,7 +9,8 @@ const MAX_SINGLE_PAINT_DEFICIT_PCT = 2;
 
 export interface TargetAssessment {
   heading: string;
-  message: string;
+  /** Null when the suggestions need no comment. */
+  message: string | null;
 }
 
 /** Returns the best wash of one paint if it rivals the best mix, or else null. */
@@ -45,11 +45,8 @@ export function assessTarget(
     const strength = wash.water === 0 ? 'at full strength' : `with ${wash.water}% water`;
     return {
       heading: 'One paint will do',
-      message: `${wash.name} alone, ${strength}, gives a match of ${wash.matchPct}%.`,
+      message: `${wash.name} alone, ${strength}: ${wash.matchPct}%`,
     };
   }
-  return {
-    heading: 'Best mixes from your paints',
-    message: `This ${describeColor(targetHex)} is within reach. Tap a mix to tune it or save it.`,
-  };
+  return { heading: 'Best mixes from your paints', message: null };
 }

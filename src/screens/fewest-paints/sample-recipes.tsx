@@ -40,7 +40,7 @@ function SampleRecipeCard({ sample, recipe, paints }: SampleRecipeCardProps): Re
         paintA={getPaint(paints, paintAId)}
         paintB={getPaint(paints, paintBId)}
         targetHex={targetHex}
-        onPress={() => router.push(getEditorHref(mix))}
+        onPress={() => router.navigate(getEditorHref(mix))}
       />
     </View>
   );

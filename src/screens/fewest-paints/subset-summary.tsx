@@ -73,7 +73,7 @@ export function SubsetSummary({ photo, palette, subset }: SubsetSummaryProps): R
           <Touchable
             key={paint.id}
             label={`${paint.name}, paint details`}
-            onPress={() => router.push(getPaintHref(paint.id))}
+            onPress={() => router.navigate(getPaintHref(paint.id))}
             className="gap-1 px-0.5 pb-2"
             style={{ width: `${Math.floor(100 / columnCount)}%` }}
           >

@@ -78,7 +78,7 @@ export function ImprovementList({
   return (
     <View className="gap-2">
       <Text variant="note" tone="muted" className="pb-1">
-        Your paints reach {currentMatchPct}%. Adding one of these helps.
+        Your paints reach {currentMatchPct}%. One of these would help.
       </Text>
       {addition.error && <Notice isError message={getSaveErrorMessage(addition.error)} />}
       {improvements.map(renderImprovement)}

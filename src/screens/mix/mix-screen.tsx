@@ -14,7 +14,7 @@ import { TaskFallback } from './task-fallback';
 
 const MIN_PAINT_COUNT = 2;
 
-function TooFewPaints({ palette }: { palette: Palette | null }): ReactElement {
+function MixEmptyState({ palette }: { palette: Palette | null }): ReactElement {
   const openTab = useOpenTab();
   const paintCountText = palette?.paints.length === 1 ? 'only one' : 'none yet';
   return (
@@ -58,7 +58,7 @@ export function MixScreen(): ReactElement {
       return <QueryFallback queries={[paletteQuery]} subject="your palette" />;
     }
     if (!palette || palette.paints.length < MIN_PAINT_COUNT) {
-      return <TooFewPaints palette={palette} />;
+      return <MixEmptyState palette={palette} />;
     }
     return <MixContent palette={palette} />;
   }

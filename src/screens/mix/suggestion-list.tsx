@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import { memo, useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GrowOnlyView } from '@/components/grow-only-view';
-import { Text } from '@/components/text';
-import { assessTarget, type TargetAssessment } from '@/domain/advice/assess-target';
+import { assessTarget } from '@/domain/advice/assess-target';
 import { findSuggestions } from '@/domain/mixing/find-suggestions';
 import { GOOD_MATCH_PCT } from '@/domain/mixing/match';
 import type { MixIndex } from '@/domain/mixing/mix-index';
@@ -11,39 +10,12 @@ import type { Suggestion } from '@/domain/mixing/suggestion';
 import type { Palette } from '@/domain/palette';
 import { getEditorHref } from '../routes';
 import { SuggestionCard } from '../shared/suggestion-card';
-import { ImproveMatchButton } from './improve-match-button';
+import { ImproveMatchHeading } from './improve-match-heading';
+import { ListHeading } from './list-heading';
 import { useTarget } from './target-context';
 
-/** Later cards are off screen on a phone during a drag, so they render when there is time. */
+/** Later cards are at or below a phone's bottom edge, so a drag renders them when there is time. */
 const IMMEDIATE_CARD_COUNT = 3;
-
-interface ListHeadingProps extends TargetAssessment {
-  /** Shown at the trailing edge. */
-  children: ReactNode;
-}
-
-/** Every assessment fills the same space, so the list stays still during a drag. */
-const ListHeading = memo(function ListHeading({
-  heading,
-  message,
-  children,
-}: ListHeadingProps): ReactElement {
-  return (
-    <GrowOnlyView className="-mb-1.5">
-      <View className="min-h-[84px] flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text role="heading" variant="heading">
-            {heading}
-          </Text>
-          <Text variant="note" tone="muted" className="min-h-[38px]">
-            {message}
-          </Text>
-        </View>
-        {children}
-      </View>
-    </GrowOnlyView>
-  );
-});
 
 interface SearchResult {
   paints: MixIndex['paints'];
@@ -100,24 +72,29 @@ export function SuggestionList({ index, palette }: SuggestionListProps): ReactEl
   );
 
   return (
-    <View className="-mt-3 gap-2">
-      <ListHeading {...assessment}>
-        {result.isDifficult && (
-          <ImproveMatchButton
+    <View className="-mt-4">
+      <GrowOnlyView>
+        {result.isDifficult ? (
+          <ImproveMatchHeading
+            assessment={assessment}
             palette={palette}
             targetHex={targetHex}
             currentMatchPct={bestMix.matchPct}
           />
+        ) : (
+          <ListHeading {...assessment} />
         )}
-      </ListHeading>
-      {/* Keyed by rank, so that a new target updates each card in place. */}
-      {result.suggestions.map((_, rank) => (
-        <RankedCard
-          key={rank}
-          rank={rank}
-          result={rank < IMMEDIATE_CARD_COUNT ? result : deferredResult}
-        />
-      ))}
+      </GrowOnlyView>
+      <View className="gap-2">
+        {/* Keyed by rank, so that a new target updates each card in place. */}
+        {result.suggestions.map((_, rank) => (
+          <RankedCard
+            key={rank}
+            rank={rank}
+            result={rank < IMMEDIATE_CARD_COUNT ? result : deferredResult}
+          />
+        ))}
+      </View>
     </View>
   );
 }

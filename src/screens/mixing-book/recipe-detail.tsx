@@ -90,6 +90,7 @@ export function RecipeDetail({ recipe, paints, onDeleteStart }: RecipeDetailProp
           detail={`Saved ${formatRecipeDate(recipe.createdAt)}`}
         />
         <IngredientsCard recipe={recipe} paintA={paintA} paintB={paintB} />
+        <PaintCautions paints={existingPaints} />
       </View>
       {recipe.notes !== '' && (
         <View className="gap-1">
@@ -100,7 +101,6 @@ export function RecipeDetail({ recipe, paints, onDeleteStart }: RecipeDetailProp
         </View>
       )}
       {recipe.sampleId !== null && <SourcePhotoCard sampleId={recipe.sampleId} />}
-      <PaintCautions paints={existingPaints} />
       <Disclaimer />
     </Screen>
   );

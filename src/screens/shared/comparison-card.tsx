@@ -9,7 +9,7 @@ import type { PaintEffect } from '@/domain/paint-effects';
 /** Leaves room for the sliders under the swatch, from a small phone to a tablet. */
 function getWashHeightClass(windowHeight: number): string {
   if (windowHeight < 700) return 'h-[88px]';
-  return windowHeight < 1000 ? 'h-[150px]' : 'h-[300px]';
+  return windowHeight < 1000 ? 'h-[160px]' : 'h-[300px]';
 }
 
 interface ComparisonCardProps {

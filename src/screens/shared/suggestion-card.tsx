@@ -4,41 +4,29 @@ import { Badge } from '@/components/badge';
 import { TouchableCard } from '@/components/card';
 import { MatchSwatch } from '@/components/swatch/match-swatch';
 import { Text } from '@/components/text';
-import { capitalize } from '@/domain/advice/capitalize';
-import { getEffectCaution } from '@/domain/advice/cautions';
-import { describeConsistency, describeParts, formatSetting } from '@/domain/advice/measures';
+import { getBriefEffectCaution } from '@/domain/advice/cautions';
+import { formatSetting } from '@/domain/advice/measures';
 import { describeColor } from '@/domain/color/describe-color';
 import { GOOD_MATCH_PCT } from '@/domain/mixing/match';
 import type { Suggestion } from '@/domain/mixing/suggestion';
 import type { Paint } from '@/domain/paint';
 import { listPaintEffects } from '@/domain/paint-effects';
+import { ApproximateCaution } from './approximate-caution';
 import { MatchFigure } from './match-figure';
 import { PaintName } from './paint-name';
 import { RatioBar } from './ratio-bar';
-
-const CardLine = memo(function CardLine(props: {
-  text: string;
-  leadingBadge?: string;
-  trailingBadge?: string;
-}): ReactElement {
-  return (
-    <View className="min-h-5 flex-row flex-wrap items-center gap-x-1.5">
-      {props.leadingBadge ? <Badge text={props.leadingBadge} /> : null}
-      <Text variant="caption" tone="muted" className="shrink">
-        {props.text}
-      </Text>
-      {props.trailingBadge ? <Badge text={props.trailingBadge} tone="danger" /> : null}
-    </View>
-  );
-});
 
 interface MixFiguresProps extends Pick<Suggestion, 'ratioA' | 'water' | 'matchPct'> {
   paintA: Paint;
   paintB: Paint;
   isDifficult: boolean;
+  caution: string | null;
 }
 
-/** Takes plain values, because nearby targets often share all of them. */
+/**
+ * Takes plain values, because nearby targets often share all of them. The minimum height has room
+ * for the caution, so a card keeps its height when the caution comes and goes.
+ */
 const MixFigures = memo(function MixFigures({
   paintA,
   paintB,
@@ -46,21 +34,29 @@ const MixFigures = memo(function MixFigures({
   water,
   matchPct,
   isDifficult,
+  caution,
 }: MixFiguresProps): ReactElement {
   return (
-    <View className="flex-1 gap-0.5">
+    <View className="min-h-[92px] flex-1 justify-center">
       <PaintName name={paintA.name} hex={paintA.hex} />
       <PaintName name={paintB.name} hex={paintB.hex} />
-      <View className="flex-row items-end gap-2">
-        <View className="flex-1 gap-1 pt-[3px]">
+      <View className="flex-row flex-wrap items-start justify-end gap-x-1.5">
+        <View className="grow basis-[116px] pt-[5px]">
           <RatioBar paintAHex={paintA.hex} paintBHex={paintB.hex} ratioA={ratioA} />
-          <CardLine
-            text={formatSetting({ ratioA, water })}
-            trailingBadge={isDifficult ? 'difficult' : undefined}
-          />
+          <View className="mb-0.5 mt-1 min-h-[18px] flex-row flex-wrap items-center gap-x-1.5">
+            <Text variant="caption" tone="muted" className="shrink">
+              {formatSetting({ ratioA, water })}
+            </Text>
+            {isDifficult && (
+              <View className="-my-px">
+                <Badge text="difficult" tone="danger" />
+              </View>
+            )}
+          </View>
         </View>
         <MatchFigure matchPct={matchPct} />
       </View>
+      {caution !== null && <ApproximateCaution caution={caution} />}
     </View>
   );
 });
@@ -75,7 +71,6 @@ interface SuggestionCardProps {
   isDifficult?: boolean;
 }
 
-/** Every card has the same lines, with or without a caution, so its height does not change. */
 export function SuggestionCard({
   suggestion,
   paintA,
@@ -86,7 +81,7 @@ export function SuggestionCard({
 }: SuggestionCardProps): ReactElement {
   const { ratioA, water, predictedHex, matchPct } = suggestion;
   const effects = listPaintEffects([paintA, paintB]);
-  const caution = getEffectCaution(effects);
+  const caution = getBriefEffectCaution(effects);
   const label = [
     `${paintA.name} and ${paintB.name}`,
     `${describeColor(predictedHex)}, ${matchPct}% match`,
@@ -98,26 +93,25 @@ export function SuggestionCard({
     .join(', ');
 
   return (
-    <TouchableCard label={label} onPress={() => onPress()} className="grow gap-1.5 p-3 pb-2.5">
-      <View className="grow flex-row gap-2.5">
-        <MatchSwatch
-          targetHex={targetHex}
-          mixHex={predictedHex}
-          effects={effects}
-          className="h-[74px] w-[74px]"
-        />
-        <MixFigures
-          paintA={paintA}
-          paintB={paintB}
-          ratioA={ratioA}
-          water={water}
-          matchPct={matchPct}
-          isDifficult={isDifficult}
-        />
-      </View>
-      <CardLine
-        leadingBadge={caution ? 'approximate' : undefined}
-        text={caution ?? `${capitalize(describeParts(ratioA))}, ${describeConsistency(water)}.`}
+    <TouchableCard
+      label={label}
+      onPress={() => onPress()}
+      className="grow flex-row items-center gap-2.5 py-2 pl-2 pr-3"
+    >
+      <MatchSwatch
+        targetHex={targetHex}
+        mixHex={predictedHex}
+        effects={effects}
+        className="h-[88px] w-[80px]"
+      />
+      <MixFigures
+        paintA={paintA}
+        paintB={paintB}
+        ratioA={ratioA}
+        water={water}
+        matchPct={matchPct}
+        isDifficult={isDifficult}
+        caution={caution}
       />
     </TouchableCard>
   );

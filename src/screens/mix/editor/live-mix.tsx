@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GrowOnlyView } from '@/components/grow-only-view';
 import { StepSlider } from '@/components/step-slider';
@@ -22,44 +22,50 @@ export function LiveMix({ pair }: { pair: EditedPair }): ReactElement {
   const mix = { ...pair, ratioA, water };
   const { predictedHex, matchPct } = evaluateMix(mix, model);
   const effects = listPaintEffects([paintA, paintB]);
+  // A track depends on the other slider alone, so it is unchanged while its own thumb moves.
+  const ratioTrackHexes = useMemo(
+    () => RATIO_STEPS.map((step) => predictMix({ ...pair, ratioA: step, water }, model)),
+    [model, pair, water],
+  );
+  const waterTrackHexes = useMemo(
+    () => WATER_STEPS.map((step) => predictMix({ ...pair, ratioA, water: step }, model)),
+    [model, pair, ratioA],
+  );
 
   return (
     <View className="gap-3">
       <ComparisonCard targetHex={targetHex} mixHex={predictedHex} effects={effects} />
-      <GrowOnlyView>
+      {/* The advice varies in length, and the sliders must not move under the finger. */}
+      <GrowOnlyView key={`${paintA.id}+${paintB.id}`}>
         <MatchSummary
           matchPct={matchPct}
           isApproximate={effects.length > 0}
           detail={adviseOnMix(mix, model)}
         />
       </GrowOnlyView>
-      <GrowOnlyView>
-        <StepSlider
-          label="Ratio"
-          range={RATIO_RANGE}
-          value={ratioA}
-          valueText={`${formatRatio(ratioA)} · ${describeParts(ratioA)}`}
-          spokenValueText={`${ratioA}% ${paintA.name}, ${100 - ratioA}% ${paintB.name}`}
-          trackHexes={RATIO_STEPS.map((step) => predictMix({ ...mix, ratioA: step }, model))}
-          thumbHex={predictedHex}
-          decrementLabel={`More ${paintB.name}`}
-          incrementLabel={`More ${paintA.name}`}
-          onChange={setRatioA}
-        />
-      </GrowOnlyView>
-      <GrowOnlyView>
-        <StepSlider
-          label="Water"
-          range={WATER_RANGE}
-          value={water}
-          valueText={`${water}% · ${describeConsistency(water)}`}
-          trackHexes={WATER_STEPS.map((step) => predictMix({ ...mix, water: step }, model))}
-          thumbHex={predictedHex}
-          decrementLabel="Less water"
-          incrementLabel="More water"
-          onChange={setWater}
-        />
-      </GrowOnlyView>
+      <StepSlider
+        label="Ratio"
+        range={RATIO_RANGE}
+        value={ratioA}
+        valueText={`${formatRatio(ratioA)} · ${describeParts(ratioA)}`}
+        spokenValueText={`${ratioA}% ${paintA.name}, ${100 - ratioA}% ${paintB.name}`}
+        trackHexes={ratioTrackHexes}
+        thumbHex={predictedHex}
+        decrementLabel={`More ${paintB.name}`}
+        incrementLabel={`More ${paintA.name}`}
+        onChange={setRatioA}
+      />
+      <StepSlider
+        label="Water"
+        range={WATER_RANGE}
+        value={water}
+        valueText={`${water}% · ${describeConsistency(water)}`}
+        trackHexes={waterTrackHexes}
+        thumbHex={predictedHex}
+        decrementLabel="Less water"
+        incrementLabel="More water"
+        onChange={setWater}
+      />
     </View>
   );
 }

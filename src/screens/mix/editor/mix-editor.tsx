@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Screen } from '@/components/screen';
 import { findBestSetting } from '@/domain/mixing/find-suggestions';
 import type { Suggestion } from '@/domain/mixing/suggestion';
@@ -67,8 +68,10 @@ export function MixEditor({ params, paints, palettes, recipe }: MixEditorProps):
         <RecipeNotices recipe={recipe} pair={pair} palettes={palettes} onSelect={selectMix} />
       )}
       <LiveMix pair={pair} />
-      <PaintRows pair={pair} onSwap={setSwappedSlot} />
-      <PaintCautions paints={[pair.paintA, pair.paintB]} />
+      <View className="gap-2.5">
+        <PaintRows pair={pair} onSwap={setSwappedSlot} />
+        <PaintCautions paints={[pair.paintA, pair.paintB]} />
+      </View>
       {activePalette && (
         <ImprovementSection
           palette={activePalette}

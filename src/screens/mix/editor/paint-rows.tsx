@@ -27,28 +27,23 @@ interface PaintRowsProps {
 
 export function PaintRows({ pair, onSwap }: PaintRowsProps): ReactElement {
   return (
-    <Card className="px-3 py-1">
+    <Card className="py-1 pl-2 pr-3.5">
       {PAINT_SLOTS.map((slot) => (
         <Touchable
           key={slot}
           label={`Swap ${pair[slot].name}`}
           onPress={() => onSwap(slot)}
-          className="min-h-[52px] flex-row items-center gap-3 py-1.5"
+          className="min-h-11 flex-row items-center gap-2.5 py-1"
         >
-          <PaintSwatch paint={pair[slot]} className="h-10 w-16" />
-          <View className="flex-1">
-            <Text variant="label">{pair[slot].name}</Text>
-            <View className="flex-row flex-wrap items-center gap-x-1.5">
-              <PartCount slot={slot} />
-              {pair[slot].isRemoved && <Badge text="paint removed" tone="danger" />}
-            </View>
-          </View>
-          <View className="items-center">
-            <Icon icon={ArrowLeftRight} size={18} />
-            <Text variant="micro" tone="muted">
-              Swap
+          <PaintSwatch paint={pair[slot]} className="h-9 w-14" />
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+            <Text variant="label" className="shrink">
+              {pair[slot].name}
             </Text>
+            {pair[slot].isRemoved && <Badge text="paint removed" tone="danger" />}
           </View>
+          <PartCount slot={slot} />
+          <Icon icon={ArrowLeftRight} size={18} />
         </Touchable>
       ))}
     </Card>

@@ -29,7 +29,7 @@ export function MixingChart({ palette }: { palette: Palette }): ReactElement {
 
   function openCell({ paintA, paintB }: ChartCell): void {
     const isSinglePaint = paintA.id === paintB.id;
-    router.push(
+    router.navigate(
       isSinglePaint ? getPaintHref(paintA.id, palette.id) : getPaintPairHref(paintA.id, paintB.id),
     );
   }

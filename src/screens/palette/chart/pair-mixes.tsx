@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Badge } from '@/components/badge';
 import { PaperCard, TouchableCard } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { LargeWash } from '@/components/swatch/large-wash';
@@ -16,6 +15,7 @@ import { listPaintEffects } from '@/domain/paint-effects';
 import { computePairGrid, type ChartCell } from '@/domain/palette-analysis/mixing-chart';
 import { useMixingModel } from '@/hooks/use-settings';
 import { getEditorHref } from '../../routes';
+import { ApproximateCaution } from '../../shared/approximate-caution';
 import { PairCellSwatch, RatioRows, selectWaters, WaterHeader } from './pair-grid';
 
 const BLEND_RATIOS = [100, 95, 85, 72, 57, 43, 28, 15, 5, 0];
@@ -28,7 +28,7 @@ interface PairProps {
 }
 
 function openEditor({ paintA, paintB, ratioA, water, hex }: ChartCell): void {
-  router.push(
+  router.navigate(
     getEditorHref({ paintAId: paintA.id, paintBId: paintB.id, ratioA, water, targetHex: hex }),
   );
 }
@@ -96,14 +96,7 @@ export function PairMixes({ paintA, paintB }: PairProps): ReactElement {
       <View className="gap-2 pb-3">
         <PairBlend paintA={paintA} paintB={paintB} />
         {mostNeutralCell && <NeutralMixCard cell={mostNeutralCell} />}
-        {caution && (
-          <View className="flex-row flex-wrap items-center gap-x-1.5">
-            <Badge text="approximate" />
-            <Text variant="caption" tone="muted" className="shrink">
-              {caution}
-            </Text>
-          </View>
-        )}
+        {caution !== null && <ApproximateCaution caution={caution} />}
       </View>
       <View>
         <WaterHeader waters={waters} />
