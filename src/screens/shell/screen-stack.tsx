@@ -13,6 +13,8 @@ export function ScreenStack(): ReactElement {
         headerShown: false,
         contentStyle: { backgroundColor: colors.background },
         animation: isMotionReduced ? 'fade' : 'default',
+        // iOS 26 otherwise swipes back from anywhere, which competes with sliders and the chart.
+        fullScreenGestureEnabled: false,
       }}
     />
   );
