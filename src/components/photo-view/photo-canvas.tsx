@@ -7,7 +7,7 @@ import { getLoupeCenter, LOUPE_RADIUS } from '@/domain/photo/loupe-position';
 import type { Raster } from '@/domain/photo/raster';
 import { centerViewportOnPixel, type PhotoLayout, type Viewport } from '@/domain/photo/viewport';
 
-import { useRuntimeShader } from '../swatch/skia-resources';
+import { useRasterImage, useRuntimeShader } from '../swatch/skia-resources';
 import {
   COLOR_FILTER,
   createPhotoUniforms,
@@ -15,7 +15,6 @@ import {
   type PhotoFilter,
 } from './photo-shader';
 import type { PhotoFocus } from './use-photo-controller';
-import { useRasterImage } from './use-raster-image';
 
 /** The edge of the outlined sample area inside the loupe, in layout points. */
 const OUTLINE_SIZE = 25;
