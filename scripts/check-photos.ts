@@ -5,7 +5,6 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { ConvertedPhoto } from '@/data/convert-picked-photo';
 import { pickPhoto } from '@/data/pick-photo';
 import { convertHexToLch } from '@/domain/color/lab';
 import { PAPER_HEX } from '@/domain/mixing/mix-settings';
@@ -18,16 +17,21 @@ import { loadCanvasKit } from '../test/fakes/load-canvas-kit';
 import { createFakePhotoServices } from '../test/fakes/photo-services';
 import { computeHexDeltaE } from '../test/fixtures/color-difference';
 
-/** The originals are separate JPEG encodings, which already differ by about 1.2. */
-const MAX_MEAN_DELTA_E = 2;
+const MAX_DISPLAY_P3_DELTA_E = 2;
+/** The eight originals are separate JPEG encodings, so the limit is on what the import adds. */
+const MAX_ADDED_ORIENTATION_DELTA_E = 0.25;
 const GRID_SIZE = 20;
 const GRID_POINTS: PhotoPoint[] = Array.from({ length: GRID_SIZE ** 2 }, (_, index) => ({
   x: (index % GRID_SIZE) / (GRID_SIZE - 1),
   y: Math.floor(index / GRID_SIZE) / (GRID_SIZE - 1),
 }));
 
-interface ImportedFile extends ConvertedPhoto {
+interface ImportedFile {
   original: Uint8Array;
+  /** The stored copy. */
+  jpeg: Uint8Array;
+  /** `jpeg`, decoded. */
+  raster: Raster;
 }
 
 async function importFile(filePath: string): Promise<ImportedFile> {
@@ -37,7 +41,8 @@ async function importFile(filePath: string): Promise<ImportedFile> {
   const photo = await pickPhoto(services);
   assert.ok(photo, `${filePath} was not picked.`);
   assert.equal(services.photoPicker.cacheFiles.size, 0, `${filePath} left a temporary copy.`);
-  return { ...photo, original };
+  const jpeg = await services.imageCodec.encodeJpeg(photo);
+  return { original, jpeg, raster: await services.imageCodec.decodeImage(jpeg) };
 }
 
 async function checkStoredCopy(name: string, file: ImportedFile): Promise<void> {
@@ -60,11 +65,27 @@ function computeMeanDeltaE(first: Raster, second: Raster): number {
   return sum / GRID_POINTS.length;
 }
 
-function checkAgreement(label: string, first: Raster, second: Raster): void {
+function checkAgreement(label: string, first: Raster, second: Raster, maxDeltaE: number): void {
   assert.deepEqual([first.width, first.height], [second.width, second.height], label);
   const meanDeltaE = computeMeanDeltaE(first, second);
   console.log(`${label}: mean ΔE2000 ${meanDeltaE.toFixed(2)}`);
-  assert.ok(meanDeltaE <= MAX_MEAN_DELTA_E, `${label}: mean ΔE2000 exceeds ${MAX_MEAN_DELTA_E}.`);
+  assert.ok(meanDeltaE <= maxDeltaE, `${label}: mean ΔE2000 exceeds ${maxDeltaE.toFixed(2)}.`);
+}
+
+async function checkOrientation(
+  orientation: number,
+  file: ImportedFile,
+  upright: ImportedFile,
+): Promise<void> {
+  // Skia applies the EXIF orientation when it decodes.
+  const { decodeImage } = createFakeImageCodec();
+  const originalsDeltaE = computeMeanDeltaE(
+    await decodeImage(file.original),
+    await decodeImage(upright.original),
+  );
+  const label = `Orientation ${orientation} against 1 (originals ${originalsDeltaE.toFixed(2)})`;
+  const maxDeltaE = originalsDeltaE + MAX_ADDED_ORIENTATION_DELTA_E;
+  checkAgreement(label, file.raster, upright.raster, maxDeltaE);
 }
 
 async function checkTransparency({ original, raster }: ImportedFile): Promise<void> {
@@ -98,15 +119,15 @@ async function checkPhotos(directory: string): Promise<void> {
   const getFile = (name: string): ImportedFile =>
     files.get(name) ?? assert.fail(`${directory} has no ${name}.`);
 
-  const upright = getFile('landscape_1.jpg').raster;
-  assert.ok(upright.width > upright.height, 'landscape_1.jpg is not a landscape.');
+  const upright = getFile('landscape_1.jpg');
+  assert.ok(upright.raster.width > upright.raster.height, 'landscape_1.jpg is not a landscape.');
   for (let orientation = 2; orientation <= 8; orientation++) {
-    const { raster } = getFile(`landscape_${orientation}.jpg`);
-    checkAgreement(`Orientation ${orientation} against 1`, raster, upright);
+    await checkOrientation(orientation, getFile(`landscape_${orientation}.jpg`), upright);
   }
 
   const srgbTwin = getFile('display_p3_srgb_reference.jpg').raster;
-  checkAgreement('Display P3 against sRGB', getFile('display_p3.jpg').raster, srgbTwin);
+  const displayP3 = getFile('display_p3.jpg').raster;
+  checkAgreement('Display P3 against sRGB', displayP3, srgbTwin, MAX_DISPLAY_P3_DELTA_E);
   await checkTransparency(getFile('transparent.png'));
   assert.ok(getMaxChroma(getFile('greyscale.jpg').raster) < 1, 'greyscale.jpg gained color.');
   assert.ok(getMaxChroma(getFile('cmyk.jpg').raster) > 10, 'cmyk.jpg lost its color.');

@@ -8,7 +8,7 @@ async function loadImage(uri: string): Promise<ImageBitmap> {
 /** Stands in for the compressor's "auto" method with base64 PNG output, the only one in use. */
 export function createPreviewImageCompressor(): ImageCompressor {
   return {
-    assertDecodable: async () => undefined,
+    createSafeCopy: async () => null,
 
     async compress(uri, { maxWidth = Infinity, maxHeight = Infinity }) {
       const image = await loadImage(uri);

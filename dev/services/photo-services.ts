@@ -1,4 +1,4 @@
-import { AlphaType, ColorType, ImageFormat, Skia } from '@shopify/react-native-skia';
+import { AlphaType, ClipOp, ColorType, ImageFormat, Skia } from '@shopify/react-native-skia';
 import { createSkiaImageCodec } from '@/services/image-codec';
 import type { PhotoServices } from '@/services/photo-services';
 import { createPreviewImageCompressor } from './image-compressor';
@@ -10,7 +10,7 @@ export function createPreviewPhotoServices(): PhotoServices {
   return {
     photoPicker: createPreviewPhotoPicker(),
     imageCompressor: createPreviewImageCompressor(),
-    imageCodec: createSkiaImageCodec({ Skia, AlphaType, ColorType, ImageFormat }),
+    imageCodec: createSkiaImageCodec({ Skia, AlphaType, ClipOp, ColorType, ImageFormat }),
     photoStore: createPreviewPhotoStore(),
   };
 }

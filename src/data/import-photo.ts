@@ -10,16 +10,16 @@ import { updateSettings } from './settings';
  * null if the painter cancels. A failure leaves neither a file nor a row.
  */
 export async function importPhoto(library: Library, onPicked?: () => void): Promise<string | null> {
-  const { photoStore } = library.services;
-  const photo = await pickPhoto(library.services, onPicked);
-  if (!photo) return null;
+  const { imageCodec, photoStore } = library.services;
+  const raster = await pickPhoto(library.services, onPicked);
+  if (!raster) return null;
 
   const id = library.services.createId();
   const fileUri = getPhotoPath(id);
-  const { width, height } = photo.raster;
+  const { width, height } = raster;
   try {
     // The file goes first, so that a row never refers to a file that was not written.
-    await photoStore.writeFile(fileUri, photo.jpeg);
+    await photoStore.writeFile(fileUri, await imageCodec.encodeJpeg(raster));
     await runTransaction(library, async (transaction) => {
       await transaction.db
         .insertInto('photos')

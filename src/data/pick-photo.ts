@@ -1,6 +1,7 @@
 import { PhotoImportError } from '@/domain/photo/photo-import';
+import type { Raster } from '@/domain/photo/raster';
 import type { PhotoServices } from '@/services/photo-services';
-import { convertPickedPhoto, type ConvertedPhoto } from './convert-picked-photo';
+import { convertPickedPhoto } from './convert-picked-photo';
 
 /**
  * Asks for permission, opens the photo library and converts the chosen photo, storing nothing.
@@ -9,7 +10,7 @@ import { convertPickedPhoto, type ConvertedPhoto } from './convert-picked-photo'
 export async function pickPhoto(
   services: PhotoServices,
   onPicked?: () => void,
-): Promise<ConvertedPhoto | null> {
+): Promise<Raster | null> {
   const { photoPicker } = services;
   if (!(await photoPicker.requestPermission())) throw new PhotoImportError('permissionDenied');
   const pickedPhoto = await photoPicker.pickPhoto();

@@ -66,5 +66,5 @@ export function usePhotoImport(): PhotoPicking<string> {
 /** Picks a photo for one measurement and stores nothing. The result is its pixels. */
 export function useTemporaryPhoto(): PhotoPicking<Raster> {
   const services = useServices();
-  return usePhotoPicking(async (onPicked) => (await pickPhoto(services, onPicked))?.raster ?? null);
+  return usePhotoPicking((onPicked) => pickPhoto(services, onPicked));
 }

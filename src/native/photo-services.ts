@@ -1,4 +1,4 @@
-import { AlphaType, ColorType, ImageFormat, Skia } from '@shopify/react-native-skia';
+import { AlphaType, ClipOp, ColorType, ImageFormat, Skia } from '@shopify/react-native-skia';
 import { createSkiaImageCodec } from '@/services/image-codec';
 import type { PhotoServices } from '@/services/photo-services';
 import { createNativeImageCompressor } from './image-compressor';
@@ -9,7 +9,7 @@ export function createNativePhotoServices(): PhotoServices {
   return {
     photoPicker: createNativePhotoPicker(),
     imageCompressor: createNativeImageCompressor(),
-    imageCodec: createSkiaImageCodec({ Skia, AlphaType, ColorType, ImageFormat }),
+    imageCodec: createSkiaImageCodec({ Skia, AlphaType, ClipOp, ColorType, ImageFormat }),
     photoStore: createNativePhotoStore(),
   };
 }

@@ -1,5 +1,6 @@
 import {
   AlphaType,
+  ClipOp,
   ColorType,
   ImageFormat,
 } from '@shopify/react-native-skia/lib/commonjs/skia/types';
@@ -10,7 +11,7 @@ import { loadCanvasKit } from './load-canvas-kit';
 async function loadCodec(): Promise<ImageCodec> {
   const Skia = JsiSkApi(await loadCanvasKit());
   // The CommonJS build declares its own copy of each type, which tsc treats as unrelated.
-  const skiaExports = { Skia, AlphaType, ColorType, ImageFormat } as unknown as SkiaExports;
+  const skiaExports = { Skia, AlphaType, ClipOp, ColorType, ImageFormat } as unknown as SkiaExports;
   return createSkiaImageCodec(skiaExports);
 }
 
@@ -26,7 +27,7 @@ function disableColorProfile(bytes: Uint8Array): Uint8Array {
 export function createFakeImageCodec(): ImageCodec {
   return {
     decodeImage: async (bytes) => (await loadCodec()).decodeImage(disableColorProfile(bytes)),
-    flattenToJpeg: async (bytes, ...options) =>
-      (await loadCodec()).flattenToJpeg(disableColorProfile(bytes), ...options),
+    flattenImage: async (...parameters) => (await loadCodec()).flattenImage(...parameters),
+    encodeJpeg: async (raster) => (await loadCodec()).encodeJpeg(raster),
   };
 }

@@ -43,10 +43,13 @@ export function createFakeImageCompressor(
   const compressor: FakeImageCompressor = {
     hasCrashed: false,
 
-    async assertDecodable(uri) {
-      const { image } = await decodeFile(uri);
+    // The copy is neither reduced nor stripped, so that `compress` still shows each of its faults.
+    async createSafeCopy(uri) {
+      const { file, image } = await decodeFile(uri);
       if (!image) throw new Error(`Cannot decode uri "${uri}".`);
       image.delete();
+      cacheFiles.set(`${uri}.copy`, file);
+      return `${uri}.copy`;
     },
 
     async compress(uri, options) {

@@ -1,10 +1,8 @@
-import { convertByteToLinear, convertLinearRgbToHex, type Rgb } from '../color/srgb';
+import { convertLinearRgbToHex, LINEAR_BY_BYTE, type Rgb } from '../color/srgb';
 import { getPixelIndex, type PhotoPoint, type Raster } from './raster';
 
 /** The edge, in pixels, of the square that a sample averages. */
 export const SAMPLE_AREA_SIZE = 5;
-
-const LINEAR_BY_BYTE = Float64Array.from({ length: 256 }, (_, byte) => convertByteToLinear(byte));
 
 /** Returns the `rgba` offset of each existing pixel in the square of odd edge `areaSize`. */
 export function listAreaOffsets(
