@@ -155,10 +155,22 @@ test('overexposed paper is explained, and another photo can be used', async () =
 
   await tapPhoto(PAPER_POINT);
   await screen.findByText('The paper is overexposed');
+  services.photoPicker.queuePhoto(await encodeJpeg(createSwatchPhoto(SWATCH_HEX, LIGHTS.cool)));
   await press('Use another photo');
-  await measureSwatch(services);
+  await waitFor(() => expect(screen.queryByText('The paper is overexposed')).toBeNull());
+  await tapPhoto(PAPER_POINT);
+  await tapPhoto(SWATCH_POINT);
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+});
+
+test('cancelling the pick of another photo keeps the measurement', async () => {
+  const { services } = await openMatchPaint();
+  await measureSwatch(services);
+
+  await press('Use another photo');
+
+  expect(screen.getByRole('img', { name: /^After: / })).toBeOnTheScreen();
 });
 
 test('an uneven sample is explained and cannot be saved until it is retried', async () => {

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -11,9 +12,11 @@ import { Text } from '@/components/text';
 import type { Paint } from '@/domain/paint';
 import { SWATCH_AREA_SIZE } from '@/domain/photo/measure-swatch';
 import type { Raster } from '@/domain/photo/raster';
-import { getSaveErrorMessage } from '@/domain/rule-error';
+import type { PhotoPicking } from '@/hooks/use-photo-picking';
 
 import { navigateBack } from '../routes';
+import { PhotoFailureNotice } from '../shared/photo-failure-notice';
+import { useSave } from '../shared/use-save';
 import { SwatchComparison } from './swatch-comparison';
 import { PROBLEM_TEXTS, STEP_TEXTS } from './swatch-texts';
 import { useSwatchPoints } from './use-swatch-points';
@@ -29,7 +32,8 @@ export interface SwatchTarget {
 
 interface MeasureStepProps extends SwatchTarget {
   raster: Raster;
-  onChangePhoto: () => void;
+  picking: PhotoPicking<Raster>;
+  onPickPhoto: () => void;
 }
 
 export function MeasureStep({
@@ -38,26 +42,19 @@ export function MeasureStep({
   acceptTitle,
   onAccept,
   raster,
-  onChangePhoto,
+  picking,
+  onPickPhoto,
 }: MeasureStepProps): ReactElement {
   const points = useSwatchPoints(raster);
   const controller = usePhotoController(raster, points);
   const { step, problem, measurement, markers, selectedMarkerId } = points;
   const stepText = STEP_TEXTS[step];
-  const [saveError, setSaveError] = useState<string | null>(null);
-  const isAcceptingRef = useRef(false);
+  const { save, isSaving, saveError } = useSave();
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(stepText.title), [stepText]);
 
   async function acceptMeasurement(): Promise<void> {
-    if (!measurement || isAcceptingRef.current) return;
-    isAcceptingRef.current = true;
-    try {
-      await onAccept(measurement.correctedHex);
-    } catch (error) {
-      isAcceptingRef.current = false;
-      setSaveError(getSaveErrorMessage(error));
-    }
+    if (measurement) await save(() => onAccept(measurement.correctedHex));
   }
 
   return (
@@ -69,7 +66,13 @@ export function MeasureStep({
       footer={
         <>
           {saveError && <Notice isError message={saveError} />}
-          <Button title={acceptTitle} disabled={!measurement} onPress={acceptMeasurement} />
+          <PhotoFailureNotice picking={picking} />
+          <Button
+            title={acceptTitle}
+            disabled={!measurement}
+            busy={isSaving}
+            onPress={acceptMeasurement}
+          />
         </>
       }
     >
@@ -103,11 +106,18 @@ export function MeasureStep({
             Your own copy takes this paint’s place in the palette. The Catalogue stays as it is.
           </Text>
         )}
+        <Button
+          size="small"
+          variant="secondary"
+          icon={ImagePlus}
+          title="Use another photo"
+          busy={picking.isConverting}
+          onPress={onPickPhoto}
+        />
         <PhotoControls
           controller={controller}
           selectedMarker={markers.find(({ id }) => id === selectedMarkerId)}
         />
-        <Button size="small" variant="plain" title="Use another photo" onPress={onChangePhoto} />
       </ScrollView>
     </Screen>
   );

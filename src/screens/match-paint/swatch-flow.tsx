@@ -15,13 +15,27 @@ import { SwatchGuide } from './swatch-guide';
 export function SwatchFlow(target: SwatchTarget): ReactElement {
   const picking = useTemporaryPhoto();
   const [raster, setRaster] = useState<Raster | null>(null);
+  const [pickCount, setPickCount] = useState(0);
 
+  /** A cancelled or failed pick keeps the current photo and its markers. */
   async function pickPhoto(): Promise<void> {
-    setRaster(await picking.pickPhoto());
+    const pickedRaster = await picking.pickPhoto();
+    if (!pickedRaster) return;
+    setRaster(pickedRaster);
+    setPickCount((count) => count + 1);
   }
 
-  if (raster)
-    return <MeasureStep {...target} raster={raster} onChangePhoto={() => setRaster(null)} />;
+  if (raster) {
+    return (
+      <MeasureStep
+        key={pickCount}
+        {...target}
+        raster={raster}
+        picking={picking}
+        onPickPhoto={pickPhoto}
+      />
+    );
+  }
   return (
     <Screen
       title={target.title}

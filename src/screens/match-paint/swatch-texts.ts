@@ -47,6 +47,11 @@ export const PROBLEM_TEXTS: Record<PaperProblem | SwatchProblem, Explanation> = 
     title: 'The colour is uneven here',
     message: 'The spot takes in an edge, a bloom or a shine. Tap a flatter part of the swatch.',
   },
+  swatchTooDim: {
+    title: 'The photo is too dark for this paint',
+    message:
+      'Greys, whites and very dark colours need more light to measure. Take a brighter photo.',
+  },
   swatchLighterThanPaper: {
     title: 'That is lighter than the paper',
     message:

@@ -38,11 +38,23 @@ test('measuring for the custom paint form', async ({ page }) => {
   await (await createPhotoTouch(page, VIEW_LABEL)).tap(PAPER_POINT);
   await capture(page, 'match-paint-overexposed');
 
-  await page.getByRole('button', { name: 'Use another photo' }).click();
-  await pickFile(page, encodePng(createSwatchPhoto('#A8452F', LIGHTS.dim, 900, 600)));
+  const dimPhoto = encodePng(createSwatchPhoto('#A8452F', LIGHTS.dim, 900, 600));
+  await pickFile(page, dimPhoto, 'Use another photo');
+  await page.getByText('The paper is overexposed').waitFor({ state: 'hidden' });
   const touch = await createPhotoTouch(page, VIEW_LABEL);
   await touch.tap(PAPER_POINT);
   await page.getByText('Step 2 of 3').waitFor();
   await touch.tap(SWATCH_POINT);
   await capture(page, 'match-paint-form-compare');
+});
+
+test('a gray in dim light', async ({ page }) => {
+  await openApp(page, '/match-paint');
+  await pickFile(page, encodePng(createSwatchPhoto('#4A4C50', LIGHTS.dim, 900, 600)));
+  const touch = await createPhotoTouch(page, VIEW_LABEL);
+  await touch.tap(PAPER_POINT);
+  await page.getByText('Step 2 of 3').waitFor();
+  await touch.tap(SWATCH_POINT);
+  await page.getByText('The photo is too dark for this paint').waitFor();
+  await capture(page, 'match-paint-too-dim');
 });

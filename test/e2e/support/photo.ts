@@ -21,9 +21,9 @@ export function loadScene(name: string): Uint8Array {
   );
 }
 
-export async function pickFile(page: Page, file: Uint8Array) {
+export async function pickFile(page: Page, file: Uint8Array, buttonName = 'Pick photo') {
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Pick photo' }).last().click();
+  await page.getByRole('button', { name: buttonName }).last().click();
   await (
     await fileChooser
   ).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer: Buffer.from(file) });
