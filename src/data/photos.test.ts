@@ -1,9 +1,19 @@
+import { unzipSync } from 'fflate';
 import { PAPER_HEX } from '@/domain/mixing/mix-settings';
-import { createStripedRaster, encodePng } from '../../test/fixtures/image-files';
+import {
+  addExif,
+  createStripedRaster,
+  encodeFlatJpeg,
+  encodePng,
+  GPS_MARKER,
+} from '../../test/fixtures/image-files';
+import { createRecipeInput } from '../../test/fixtures/create-recipe-input';
 import { openTestLibrary, type TestLibrary } from '../../test/fixtures/open-test-library';
+import { createBackupBytes } from '../../test/fixtures/stored-data';
 import { importPhoto } from './import-photo';
 import { deletePhoto, listPhotos, loadPhotoRaster, setWhitePoint } from './photos';
-import { addSamples, deleteSample } from './samples';
+import { createRecipe, listRecipes } from './recipes';
+import { addSamples, deleteSample, restoreSample } from './samples';
 
 const PNG = encodePng(createStripedRaster(['#4C8C3A', '#2040C0']));
 const POINT = { x: 0.25, y: 0.5, hex: '#505860' };
@@ -40,6 +50,29 @@ describe('importPhoto', () => {
   });
 });
 
+describe('a photo with GPS tags', () => {
+  const METADATA_PATTERN = new RegExp(`Exif|${GPS_MARKER}`);
+
+  beforeEach(async () => {
+    const file = addExif(encodeFlatJpeg({ width: 16, height: 16 }, 1), 1);
+    library.services.photoPicker.queuePhoto(file);
+    await importPhoto(library);
+  });
+
+  test('is stored without its location', () => {
+    const [storedFile] = library.services.photoStore.files.values();
+
+    expect(Buffer.from(storedFile).toString('latin1')).not.toMatch(METADATA_PATTERN);
+  });
+
+  test('is backed up without its location', async () => {
+    const entries = Object.values(unzipSync(await createBackupBytes(library)));
+
+    expect(entries).toHaveLength(2);
+    expect(Buffer.concat(entries).toString('latin1')).not.toMatch(METADATA_PATTERN);
+  });
+});
+
 describe('samples', () => {
   test('a batch that would pass the limit adds nothing', async () => {
     const { id: photoId } = await importTestPhoto();
@@ -62,6 +95,36 @@ describe('samples', () => {
       { id: secondId, number: 1 },
       { id: thirdId, number: 2 },
     ]);
+  });
+
+  test('a restored sample has its number again', async () => {
+    const { id: photoId } = await importTestPhoto();
+    const ids = await addSamples(library, { photoId, points: [POINT, POINT] });
+
+    await restoreSample(library, await deleteSample(library, ids[0]));
+
+    expect((await listPhotos(library))[0].samples.map(({ id }) => id)).toEqual(ids);
+  });
+
+  test('a restored sample comes last if a new one has taken its position', async () => {
+    const { id: photoId } = await importTestPhoto();
+    const [oldId] = await addSamples(library, { photoId, points: [POINT] });
+    const deleted = await deleteSample(library, oldId);
+    const [newId] = await addSamples(library, { photoId, points: [POINT] });
+
+    await restoreSample(library, deleted);
+
+    expect((await listPhotos(library))[0].samples.map(({ id }) => id)).toEqual([newId, oldId]);
+  });
+
+  test('a restored sample is linked to its recipes again', async () => {
+    const { id: photoId } = await importTestPhoto();
+    const [sampleId] = await addSamples(library, { photoId, points: [POINT] });
+    await createRecipe(library, createRecipeInput({ sampleId }));
+
+    await restoreSample(library, await deleteSample(library, sampleId));
+
+    expect(await listRecipes(library)).toMatchObject([{ sampleId }]);
   });
 
   test('a white point corrects existing samples until it is removed', async () => {

@@ -11,6 +11,8 @@ import {
   addSamples,
   deleteSample,
   moveSample,
+  restoreSample,
+  type DeletedSample,
   type SampleAddition,
   type SampleMove,
 } from '@/data/samples';
@@ -98,6 +100,10 @@ export function useMoveSample(): LibraryMutation<SampleMove> {
   return useLibraryMutation(moveSample, [QUERY_KEYS.photos]);
 }
 
-export function useDeleteSample(): LibraryMutation<string> {
+export function useDeleteSample(): LibraryMutation<string, DeletedSample | null> {
   return useLibraryMutation(deleteSample, [QUERY_KEYS.photos, QUERY_KEYS.recipes]);
+}
+
+export function useRestoreSample(): LibraryMutation<DeletedSample> {
+  return useLibraryMutation(restoreSample, [QUERY_KEYS.photos, QUERY_KEYS.recipes]);
 }

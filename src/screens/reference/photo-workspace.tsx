@@ -16,8 +16,10 @@ import { SAMPLE_AREA_SIZE } from '@/domain/photo/sample-color';
 import { useActiveMixIndex } from '@/hooks/use-mix-index';
 
 import { getFewestPaintsHref } from '../routes';
+import { Disclaimer } from '../shared/disclaimer';
 import { useKeepAwakeWhileFocused } from '../shared/use-keep-awake-while-focused';
 import { LiveMix } from './live-mix';
+import { PaletteNotice } from './palette-notice';
 import { PhotoTools } from './photo-tools';
 import { SampleList } from './sample-list';
 import { SampleMix } from './sample-mix';
@@ -40,6 +42,7 @@ export function PhotoWorkspace({ photo, raster }: PhotoWorkspaceProps): ReactEle
   const controller = usePhotoController(raster, sampling);
   const [showsControls, setShowsControls] = useState(false);
   const { gains, markers, selectedMarkerId } = sampling;
+  const hasSamples = photo.samples.length > 0;
   const selectedSample = photo.samples.find(({ id }) => id === selectedMarkerId);
 
   function toggleSample(sampleId: string): void {
@@ -79,7 +82,7 @@ export function PhotoWorkspace({ photo, raster }: PhotoWorkspaceProps): ReactEle
               selectedMarker={markers.find(({ id }) => id === selectedMarkerId)}
             />
           )}
-          <ViewOptions viewMode={viewMode} photo={photo} raster={raster} />
+          <ViewOptions viewMode={viewMode} photo={photo} raster={raster} index={index} />
         </View>
         <SampleList
           samples={photo.samples}
@@ -90,8 +93,12 @@ export function PhotoWorkspace({ photo, raster }: PhotoWorkspaceProps): ReactEle
           onRemove={sampling.removeSample}
         />
         <View className="gap-2 px-5">
+          {viewMode.kind !== 'paints' && hasSamples && <PaletteNotice />}
+          {selectedSample && !sampling.isChoosingWhite && (
+            <SampleMix sample={selectedSample} index={index} />
+          )}
           <PhotoTools sampling={sampling} hasWhitePoint={photo.whitePoint !== null} />
-          {photo.samples.length > 0 && (
+          {hasSamples && (
             <Button
               size="small"
               variant="secondary"
@@ -100,7 +107,7 @@ export function PhotoWorkspace({ photo, raster }: PhotoWorkspaceProps): ReactEle
               onPress={() => router.push(getFewestPaintsHref(photo.id))}
             />
           )}
-          {selectedSample && <SampleMix sample={selectedSample} index={index} />}
+          {index && hasSamples && <Disclaimer />}
         </View>
       </ScrollView>
       {!sampling.isChoosingWhite && (

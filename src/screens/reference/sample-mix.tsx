@@ -7,7 +7,6 @@ import type { MixIndex } from '@/domain/mixing/mix-index';
 import type { CorrectedSample } from '@/domain/photo/corrected-samples';
 
 import { getEditorHref } from '../routes';
-import { Disclaimer } from '../shared/disclaimer';
 import { SuggestionCard } from '../shared/suggestion-card';
 import { findBestMixWithPaints } from './best-mix';
 
@@ -31,7 +30,7 @@ export function SampleMix({ sample, index }: SampleMixProps): ReactElement | nul
   };
 
   return (
-    <View className="gap-2 pt-1">
+    <View className="gap-1.5 pb-1">
       <Text role="heading" variant="bodyStrong">
         Best mix for sample {sample.number}
       </Text>
@@ -42,7 +41,6 @@ export function SampleMix({ sample, index }: SampleMixProps): ReactElement | nul
         targetHex={sample.hex}
         onPress={() => router.push(getEditorHref(editorParams))}
       />
-      <Disclaimer />
     </View>
   );
 }

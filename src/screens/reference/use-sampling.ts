@@ -20,6 +20,7 @@ import {
   useAddSamples,
   useDeleteSample,
   useMoveSample,
+  useRestoreSample,
   useSetWhitePoint,
 } from '@/hooks/use-photos';
 
@@ -69,6 +70,7 @@ export function useSampling(photo: SampledPhoto, raster: Raster): Sampling {
   const { mutate: addSamples, isPending: isAdding } = useAddSamples();
   const { mutate: moveSample } = useMoveSample();
   const { mutate: deleteSample } = useDeleteSample();
+  const { mutateAsync: restoreSample } = useRestoreSample();
   const { mutate: setWhitePoint } = useSetWhitePoint();
   const [selectedMarkerId, setSelectedMarkerId] = useState<string | null>(null);
   const [isChoosingWhite, setIsChoosingWhite] = useState(false);
@@ -85,6 +87,18 @@ export function useSampling(photo: SampledPhoto, raster: Raster): Sampling {
       { photoId, points: points.map(readPoint) },
       { onError, onSuccess: ([firstId]) => setSelectedMarkerId(firstId) },
     );
+  }
+
+  function removeSample(sampleId: string): void {
+    deleteSample(sampleId, {
+      onError,
+      onSuccess(deleted) {
+        if (!deleted) return;
+        // The toast can outlive this component, after which `mutate` calls no `onError`.
+        const undo = (): void => void restoreSample(deleted).catch(onError);
+        showToast({ message: 'Sample removed', action: { title: 'Undo', onPress: undo } });
+      },
+    });
   }
 
   function placeWhitePoint(point: PhotoPoint): void {
@@ -117,7 +131,7 @@ export function useSampling(photo: SampledPhoto, raster: Raster): Sampling {
       if (id === WHITE_MARKER_ID) placeWhitePoint(point);
       else moveSample({ id, ...readPoint(point) }, { onError });
     },
-    removeSample: (sampleId) => deleteSample(sampleId, { onError }),
+    removeSample,
     suggestColors,
     isChoosingWhite,
     setIsChoosingWhite,

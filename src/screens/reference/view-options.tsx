@@ -9,11 +9,9 @@ import { SwitchRow } from '@/components/switch-row';
 import type { MixIndex } from '@/domain/mixing/mix-index';
 import type { ReferencePhoto } from '@/domain/photo';
 import type { Raster } from '@/domain/photo/raster';
-import { useActiveMixIndex } from '@/hooks/use-mix-index';
 import { useReachablePct } from '@/hooks/use-paint-table';
-import { useActivePalette } from '@/hooks/use-palettes';
 
-import { useOpenTab } from '../shared/use-open-tab';
+import { PaletteNotice } from './palette-notice';
 import type { ViewMode } from './use-view-mode';
 
 const VIEW_OPTIONS = [
@@ -32,6 +30,8 @@ interface ViewOptionsProps {
   viewMode: ViewMode;
   photo: ReferencePhoto;
   raster: Raster;
+  /** Null while there is no palette to mix from. */
+  index: MixIndex | null;
 }
 
 function ReachSwitch({
@@ -54,19 +54,10 @@ function ReachSwitch({
 }
 
 function PaintsOptions(props: ViewOptionsProps): ReactElement {
-  const { filter, tableStatus } = props.viewMode;
-  const openTab = useOpenTab();
-  const { data: palette } = useActivePalette();
-  const { index, ...indexStatus } = useActiveMixIndex();
-  const { error, retry } = index ? tableStatus : indexStatus;
+  const { index, viewMode } = props;
+  const { error, retry, progress } = viewMode.tableStatus;
 
-  if (!palette || palette.paints.length < 2) {
-    return (
-      <Notice message="Add at least 2 paints to your active palette to see this photo in your own colours.">
-        <Button size="small" title="Go to Palette" onPress={() => openTab('palette')} />
-      </Notice>
-    );
-  }
+  if (!index) return <PaletteNotice />;
   if (error) {
     return (
       <Notice isError message="Couldn’t redraw the photo in your paints.">
@@ -74,10 +65,10 @@ function PaintsOptions(props: ViewOptionsProps): ReactElement {
       </Notice>
     );
   }
-  if (index && filter.kind === 'paints') return <ReachSwitch {...props} index={index} />;
+  if (viewMode.filter.kind === 'paints') return <ReachSwitch {...props} index={index} />;
   return (
     <View className="min-h-11 justify-center">
-      <ProgressBar label="Mixing your paints…" progress={tableStatus.progress} />
+      <ProgressBar label="Mixing your paints…" progress={progress} />
     </View>
   );
 }

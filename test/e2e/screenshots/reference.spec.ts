@@ -59,7 +59,7 @@ test('first photo', async ({ page }) => {
   await capture(page, 'reference-no-samples');
 
   await touch.tap({ x: 0.5, y: 0.7 });
-  await click(page, 'My paints', 'radio');
+  await page.getByRole('button', { name: 'Go to Palette' }).waitFor();
   await capture(page, 'reference-no-palette');
 });
 
@@ -81,6 +81,10 @@ test('adjusting a sample', async ({ page }) => {
   await click(page, 'Show zoom and move buttons');
   await click(page, 'Zoom in');
   await capture(page, 'reference-controls');
+
+  await click(page, 'Remove sample 2');
+  await page.getByText('Sample removed').waitFor();
+  await capture(page, 'reference-sample-removed');
 });
 
 test('views', async ({ page }) => {
