@@ -1,5 +1,4 @@
 import type * as SkiaModule from '@shopify/react-native-skia';
-import type { SkCanvas, SkData, SkImage } from '@shopify/react-native-skia';
 import type { Raster } from '@/domain/photo/raster';
 
 const JPEG_QUALITY = 95;
@@ -38,14 +37,17 @@ export function createSkiaImageCodec(skiaExports: SkiaExports): ImageCodec {
   const { Skia, AlphaType, ClipOp, ColorType, ImageFormat } = skiaExports;
   const colorType = ColorType.RGBA_8888;
 
-  function readRaster(image: SkImage): Raster {
+  function readRaster(image: SkiaModule.SkImage): Raster {
     const size = { width: image.width(), height: image.height() };
     const rgba = image.readPixels(0, 0, { ...size, colorType, alphaType: AlphaType.Unpremul });
     if (!rgba) throw new Error(`Skia cannot read ${size.width}×${size.height} pixels.`);
     return { ...size, rgba: new Uint8Array(rgba.buffer) };
   }
 
-  function decodeData(data: SkData, readImage: (image: SkImage) => Raster): Raster {
+  function decodeData(
+    data: SkiaModule.SkData,
+    readImage: (image: SkiaModule.SkImage) => Raster,
+  ): Raster {
     return withResource('data', data, () =>
       withResource('decoded image', Skia.Image.MakeImageFromEncoded(data), readImage),
     );
@@ -55,7 +57,7 @@ export function createSkiaImageCodec(skiaExports: SkiaExports): ImageCodec {
    * Fills the outermost rows and columns with their inner neighbors. The compressor can leave one
    * of them partly transparent, and the background would show through as a pale line.
    */
-  function drawEdgeBackdrop(canvas: SkCanvas, image: SkImage): void {
+  function drawEdgeBackdrop(canvas: SkiaModule.SkCanvas, image: SkiaModule.SkImage): void {
     const bounds = Skia.XYWHRect(0, 0, image.width(), image.height());
     const interior = Skia.XYWHRect(1, 1, image.width() - 2, image.height() - 2);
     canvas.save();
@@ -66,7 +68,7 @@ export function createSkiaImageCodec(skiaExports: SkiaExports): ImageCodec {
     canvas.restore();
   }
 
-  function drawOnBackground(image: SkImage, backgroundHex: string): Raster {
+  function drawOnBackground(image: SkiaModule.SkImage, backgroundHex: string): Raster {
     return withResource('surface', Skia.Surface.Make(image.width(), image.height()), (surface) => {
       const canvas = surface.getCanvas();
       canvas.clear(Skia.Color(backgroundHex));
