@@ -114,6 +114,11 @@ describe('Paint detail', () => {
     }
   });
 
+  it('names the material of a mineral paint', async () => {
+    await renderApp({ url: '/paints/ds-minnesota-pipestone-genuine' });
+    expect(await screen.findByText('Genuine Catlinite')).toBeOnTheScreen();
+  });
+
   it('says that a specialist effect is approximated', async () => {
     await renderApp({ url: '/paints/generic-pearl-rose' });
     expect(await screen.findByText(/only approximate a pearl sheen/)).toBeOnTheScreen();

@@ -16,6 +16,7 @@ describe('createPaintSearch', () => {
     ['rose dore', 'Rose Doré'],
     ['dioxazine violet', 'Carbazole Violet'],
     ['prussian bleu', 'Prussian Blue'],
+    ['ultramarine', 'French Ultramarine'],
     ['moonglo', 'Moonglow'],
     ['alizarin crimsom', 'Alizarin Crimson'],
   ])('ranks the expected paint first for %j', (query, expectedName) => {

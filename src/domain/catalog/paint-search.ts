@@ -2,10 +2,13 @@ import MiniSearch, { type Query, type SearchOptions, type SearchResult } from 'm
 import type { Paint } from '../paint';
 import { getBasePigmentCode, getPigmentName } from './pigment-names';
 import { extractSearchTerms } from './search-terms';
+import { STARTER_SETS } from './starter-sets';
 
 const MIN_TYPO_TERM_LENGTH = 4;
 const LABEL_FIELDS = ['name', 'aliases', 'brand', 'pigmentCodes'];
 const FIELD_BOOSTS = { name: 10, aliases: 1.5 };
+/** Among similar matches, a paint of the starter sets is the one most likely to be meant. */
+const STARTER_PAINT_BOOST = 1.15;
 
 /**
  * Each query term uses the first of these that finds a paint. A correctly spelled term therefore
@@ -31,9 +34,14 @@ function listNamePrefixes(name: string): string[] {
 }
 
 function createIndex(paints: readonly Paint[]): MiniSearch {
+  const starterPaintIds = new Set(STARTER_SETS.flatMap(({ paintIds }) => paintIds));
   const index = new MiniSearch({
     fields: [...LABEL_FIELDS, 'pigmentNames', 'unspacedName', 'namePrefixes'],
     tokenize: extractSearchTerms,
+    searchOptions: {
+      boostDocument: (paintIndex: number) =>
+        starterPaintIds.has(paints[paintIndex].id) ? STARTER_PAINT_BOOST : 1,
+    },
   });
   index.addAll(
     paints.map((paint, paintIndex) => ({

@@ -10,13 +10,14 @@ import type { Palette } from '@/domain/palette';
 import { usePaints } from '@/hooks/use-paints';
 import { useActivePalette } from '@/hooks/use-palettes';
 import { getCustomPaintHref, getPaintHref } from '../routes';
+import { formatPaintCount } from '../shared/format-paint-count';
 import { QueryFallback } from '../shared/query-fallback';
 import { SettingsButton } from '../shared/settings-button';
 import { PaintBrowser } from './browser/paint-browser';
 import { PaintRow } from './browser/paint-row';
 import { usePaintQuery, type PaintQuery } from './browser/use-paint-query';
 import { CollectionBanner, CollectionCarousel } from './collections';
-import { formatPaintCount, getPaletteStatus } from './paint-text';
+import { getPaletteStatus } from './paint-text';
 
 const SCREEN_TITLE = 'Catalogue';
 

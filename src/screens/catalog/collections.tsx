@@ -8,7 +8,7 @@ import { predictMix } from '@/domain/mixing/predict-mix';
 import type { Paint } from '@/domain/paint';
 import { listPaintEffects } from '@/domain/paint-effects';
 import { useMixingModel } from '@/hooks/use-settings';
-import { formatPaintCount } from './paint-text';
+import { formatPaintCount } from '../shared/format-paint-count';
 
 const COVER_RATIOS = [100, 80];
 const COVER_WATER = 20;
@@ -102,8 +102,12 @@ export function CollectionCarousel({ paints, onSelect }: CollectionCarouselProps
 export function CollectionBanner({ collection, paints }: CollectionProps): ReactElement {
   return (
     <Card className="mx-5 mb-2 mt-1 flex-row flex-wrap items-center gap-3 p-3">
-      <CollectionCover collection={collection} paints={paints} className="h-[84px] w-[120px]" />
-      <View className="min-w-40 flex-1 gap-0.5">
+      <CollectionCover
+        collection={collection}
+        paints={paints}
+        className="h-[84px] w-[120px] grow"
+      />
+      <View className="min-w-40 flex-[20] gap-0.5">
         <Text role="heading" variant="heading">
           {collection.name}
         </Text>

@@ -7,10 +7,6 @@ import { MAX_PALETTE_PAINT_COUNT, type Palette } from '@/domain/palette';
 export const ALREADY_IN_PALETTE_MESSAGE = 'Already in this palette';
 export const PALETTE_LIMIT_MESSAGE = `A palette holds up to ${MAX_PALETTE_PAINT_COUNT} paints`;
 
-export function formatPaintCount(paintCount: number): string {
-  return `${paintCount} ${paintCount === 1 ? 'paint' : 'paints'}`;
-}
-
 export function getPaintOrigin({ brand, isCustom }: Paint): string {
   if (isCustom) return 'Custom paint';
   return brand ?? 'Any brand';

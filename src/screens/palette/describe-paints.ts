@@ -1,13 +1,13 @@
 import type { Paint } from '@/domain/paint';
 import { listPaintEffects } from '@/domain/paint-effects';
+import { formatPaintCount } from '../shared/format-paint-count';
 
 /** The room on a tile's last line, and the room that each badge takes from it, in characters. */
 const TILE_LINE_LENGTH = 14;
 const BADGE_LENGTH = 4;
 
 export function describePaintCount(paintCount: number): string {
-  if (paintCount === 0) return 'No paints yet';
-  return paintCount === 1 ? '1 paint' : `${paintCount} paints`;
+  return paintCount === 0 ? 'No paints yet' : formatPaintCount(paintCount);
 }
 
 /** Returns a summary such as "12 paints · 7 granulating". */

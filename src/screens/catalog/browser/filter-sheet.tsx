@@ -8,7 +8,7 @@ import { ColorDot } from '@/components/swatch/color-dot';
 import { Text } from '@/components/text';
 import { hasFilter, listPigmentCodesByUse } from '@/domain/catalog/paint-filters';
 import { comparePigmentCodes, getPigmentName } from '@/domain/catalog/pigment-names';
-import { formatPaintCount } from '../paint-text';
+import { formatPaintCount } from '../../shared/format-paint-count';
 import { FILTER_GROUPS, type FilterOption } from './filter-options';
 import type { PaintQuery } from './use-paint-query';
 

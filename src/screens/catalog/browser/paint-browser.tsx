@@ -6,7 +6,7 @@ import { IconButton } from '@/components/icon-button';
 import { SearchField } from '@/components/search-field';
 import { Text } from '@/components/text';
 import type { Paint } from '@/domain/paint';
-import { formatPaintCount } from '../paint-text';
+import { formatPaintCount } from '../../shared/format-paint-count';
 import { FilterBar } from './filter-bar';
 import { FilterSheet } from './filter-sheet';
 import { createListItems, type ListItem } from './list-items';

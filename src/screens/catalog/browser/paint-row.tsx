@@ -26,13 +26,15 @@ export function PaintRow({ paint, status, trailing, ...props }: PaintRowProps): 
     >
       <PaintSwatch paint={paint} className="h-[60px] w-[30%] max-w-[120px]" />
       <View className="flex-1 gap-0.5">
-        <Text variant="labelStrong">{paint.name}</Text>
         <View className="flex-row flex-wrap items-center gap-x-1.5">
-          <Text variant="caption" tone="muted" className="shrink">
-            {[getPaintOrigin(paint), formatPigments(paint)].filter(Boolean).join(' · ')}
+          <Text variant="labelStrong" className="shrink">
+            {paint.name}
           </Text>
           <SpecialistBadges paint={paint} />
         </View>
+        <Text variant="caption" tone="muted">
+          {[getPaintOrigin(paint), formatPigments(paint)].filter(Boolean).join(' · ')}
+        </Text>
         {status !== undefined && (
           <View className="flex-row items-center gap-1">
             <Icon icon={Check} size={14} />

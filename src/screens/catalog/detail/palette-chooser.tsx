@@ -13,9 +13,9 @@ import { hasPaint } from '@/domain/catalog/palette-membership';
 import { MAX_PALETTE_PAINT_COUNT, type Palette } from '@/domain/palette';
 import { normalizeName } from '@/domain/text';
 import { useAddPalettePaints, useCreatePalette } from '@/hooks/use-palettes';
+import { formatPaintCount } from '../../shared/format-paint-count';
 import { PaletteNameForm } from '../../shared/palette-name-form';
 import { useSave } from '../../shared/use-save';
-import { formatPaintCount } from '../paint-text';
 
 const PREVIEW_PAINT_COUNT = 4;
 
@@ -28,6 +28,11 @@ function describePalette(palette: Palette, paintId: string): string {
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+function renderStatusIcon(palette: Palette, paintId: string): ReactElement | null {
+  if (hasPaint(palette, paintId)) return <Icon icon={Check} />;
+  return palette.paints.length < MAX_PALETTE_PAINT_COUNT ? <Icon icon={Plus} /> : null;
 }
 
 interface PaletteChooserProps {
@@ -99,7 +104,7 @@ export function PaletteChooser({
             title={palette.name}
             description={describePalette(palette, paintId)}
             onPress={() => save(() => addToPalette(palette))}
-            trailing={<Icon icon={hasPaint(palette, paintId) ? Check : Plus} />}
+            trailing={renderStatusIcon(palette, paintId)}
             leading={
               <SwatchStrip
                 hexes={palette.paints.map(({ hex }) => hex)}

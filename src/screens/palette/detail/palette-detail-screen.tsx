@@ -15,7 +15,7 @@ import { describePaints } from '../describe-paints';
 import { PaletteOptionsSheet } from '../options/palette-options-sheet';
 import { ColorRange } from '../range/color-range';
 import { ActiveToggle } from './active-toggle';
-import { AddPaintButtons } from './add-paint-buttons';
+import { PaletteFooter } from './palette-footer';
 import { PalettePaints } from './palette-paints';
 
 const SECTIONS = [
@@ -56,7 +56,11 @@ function PaletteDetail({ palette, onShowOptions }: PaletteDetailProps): ReactEle
       onBack={navigateBack}
       actions={isSingleRow && toggle}
       scrolls={false}
-      footer={shownSection === 'paints' && <AddPaintButtons palette={palette} />}
+      footer={
+        shownSection === 'paints' && (
+          <PaletteFooter palette={palette} onShowOptions={onShowOptions} />
+        )
+      }
     >
       <View className="gap-2 px-5 pb-3">
         {!isSingleRow && (
@@ -69,9 +73,7 @@ function PaletteDetail({ palette, onShowOptions }: PaletteDetailProps): ReactEle
         )}
         <SegmentedControl label="View" options={SECTIONS} value={section} onChange={setSection} />
       </View>
-      {shownSection === 'paints' && (
-        <PalettePaints palette={palette} onShowOptions={onShowOptions} />
-      )}
+      {shownSection === 'paints' && <PalettePaints palette={palette} />}
       {shownSection === 'chart' && <MixingChart palette={palette} />}
       {shownSection === 'range' && <ColorRange palette={palette} />}
     </Screen>

@@ -1,7 +1,5 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Button } from '@/components/button';
+import { ScrollView } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { Text } from '@/components/text';
 import type { Paint } from '@/domain/paint';
@@ -25,29 +23,13 @@ function useStablePaints({ paints }: Palette): Paint[] {
   }, [allPaints, paints]);
 }
 
-interface PalettePaintsProps {
-  palette: Palette;
-  onShowOptions: () => void;
-}
-
 /** The Paints section of Palette detail. */
-export function PalettePaints({ palette, onShowOptions }: PalettePaintsProps): ReactElement {
+export function PalettePaints({ palette }: { palette: Palette }): ReactElement {
   const paints = useStablePaints(palette);
   const edits = usePaintEdits(palette);
   const addition = useAddPalettePaints();
   const [selectedPaintId, setSelectedPaintId] = useState<string | null>(null);
   const selectPaint = useCallback((paint: Paint) => setSelectedPaintId(paint.id), []);
-
-  const optionsButton = (
-    <Button
-      variant="secondary"
-      size="small"
-      icon={Ellipsis}
-      title="Palette options"
-      onPress={onShowOptions}
-      className="self-center"
-    />
-  );
 
   if (paints.length === 0) {
     return (
@@ -60,7 +42,6 @@ export function PalettePaints({ palette, onShowOptions }: PalettePaintsProps): R
         <StarterSetList
           onSelect={({ paintIds }) => addition.mutateAsync({ paletteId: palette.id, paintIds })}
         />
-        {optionsButton}
       </ScrollView>
     );
   }
@@ -74,12 +55,9 @@ export function PalettePaints({ palette, onShowOptions }: PalettePaintsProps): R
         onMove={edits.movePaint}
         onRemove={edits.removePaint}
       >
-        <View className="gap-3 pt-4">
-          <Text variant="caption" tone="muted" className="text-center">
-            Hold and drag to reorder. Swipe left to remove.
-          </Text>
-          {optionsButton}
-        </View>
+        <Text variant="caption" tone="muted" className="pt-3 text-center">
+          Hold and drag to reorder. Swipe left to remove.
+        </Text>
       </PaintGrid>
       <PaintSheet
         palette={palette}

@@ -1,0 +1,3 @@
+export function formatPaintCount(paintCount: number): string {
+  return `${paintCount} ${paintCount === 1 ? 'paint' : 'paints'}`;
+}
