@@ -136,7 +136,7 @@ test('a palette of 60 paints says that it is full', async () => {
   });
   await renderApp({ services, url: `/palettes/${seeded}` });
 
-  expect(await screen.findByText('Full: a palette holds 60 paints.')).toBeOnTheScreen();
+  expect(await screen.findByText('Full at 60 paints')).toBeOnTheScreen();
   expect(screen.queryByText('Add paints')).toBeNull();
 });
 

@@ -23,6 +23,11 @@ describe('createPaintSearch', () => {
     expect(searchNames(query)[0]).toBe(expectedName);
   });
 
+  it('ranks each paint first for its own name', () => {
+    const outrankedPaints = catalog.paints.filter(({ name }) => searchNames(name)[0] !== name);
+    expect(outrankedPaints).toEqual([]);
+  });
+
   it.each([
     ['pthalo', 'Phthalo Blue (Green Shade)'],
     ['winsor blue', 'Phthalo Blue (Green Shade)'],

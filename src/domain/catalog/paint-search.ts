@@ -71,6 +71,13 @@ function searchAllTerms(index: MiniSearch, terms: readonly string[]): SearchResu
   return index.search({ combineWith: 'AND', queries }, { boost: FIELD_BOOSTS });
 }
 
+/** The score ignores word order: it cannot tell "Blue (Green Shade)" from "Green (Blue Shade)". */
+function moveExactNamesFirst(paints: readonly Paint[], terms: readonly string[]): Paint[] {
+  const queryKey = terms.join('');
+  const exactPaints = paints.filter(({ name }) => extractSearchTerms(name).join('') === queryKey);
+  return [...new Set([...exactPaints, ...paints])];
+}
+
 type PaintSearch = (query: string) => readonly Paint[];
 
 /**
@@ -87,6 +94,9 @@ export function createPaintSearch(paints: readonly Paint[]): PaintSearch {
     let results = searchAllTerms(index, terms);
     // A word may have been typed as two, as in "ultra marine".
     if (results.length === 0) results = searchAllTerms(index, [terms.join('')]);
-    return results.map(({ id }) => paints[id as number]);
+    return moveExactNamesFirst(
+      results.map(({ id }) => paints[id as number]),
+      terms,
+    );
   };
 }

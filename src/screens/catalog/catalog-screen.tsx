@@ -25,6 +25,10 @@ function openCustomPaintForm(): void {
   router.navigate(getCustomPaintHref({}));
 }
 
+function openPaint(paint: Paint): void {
+  router.navigate(getPaintHref(paint.id));
+}
+
 /** Every collection while nothing narrows the list, or the one collection that is selected. */
 function CatalogListHeader({ query }: { query: PaintQuery }): ReactElement | null {
   const { allPaints, filters, isRanked, toggleFilter } = query;
@@ -74,7 +78,7 @@ function Catalog({ paints, activePalette }: CatalogProps): ReactElement {
           <PaintRow
             paint={paint}
             status={getPaletteStatus(paint, activePalette)}
-            onPress={() => router.navigate(getPaintHref(paint.id))}
+            onSelect={openPaint}
           />
         )}
       />

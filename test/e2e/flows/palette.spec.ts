@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import type { Library } from '@/data/library';
 import { listPaints } from '@/data/paints';
 import { createPalette } from '@/data/palettes';
+import { failBrowserWrites } from '../support/app-states';
 import { openApp, openTab, seedBrowser } from '../support/open-app';
-import { failBrowserWrites } from '../support/storage-faults';
 import { expect, test } from '../support/test';
 import { getCenter, startTouch, swipe } from '../support/touch-gestures';
 

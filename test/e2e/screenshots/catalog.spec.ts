@@ -75,6 +75,12 @@ test('paint detail of an estimated paint', async ({ page }) => {
   await capture(page, 'paint-detail-estimated');
 });
 
+test('paint detail of a mineral paint', async ({ page }) => {
+  await openApp(page, '/(tabs)/(catalog)/paints/ds-minnesota-pipestone-genuine');
+  await page.getByText('Made from').scrollIntoViewIfNeeded();
+  await capture(page, 'paint-detail-mineral');
+});
+
 test('custom paint with the longest name', async ({ page }) => {
   await seedBrowser(page, async (library) => {
     const paletteId = await createPalette(library, { name: LONG_PALETTE_NAME });

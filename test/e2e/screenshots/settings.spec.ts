@@ -3,10 +3,10 @@ import { createRecipe } from '@/data/recipes';
 import { createRecipeInput } from '../../fixtures/create-recipe-input';
 import { createSeededServices, seedStudioPalette } from '../../fixtures/create-seeded-services';
 import { createBackupBytes, storePhoto } from '../../fixtures/stored-data';
+import { failBrowserWrites } from '../support/app-states';
 import { pickBackupFile, saveBackupFile } from '../support/backup-files';
 import { capture } from '../support/capture';
 import { openApp, seedBrowser } from '../support/open-app';
-import { failBrowserWrites } from '../support/storage-faults';
 import { expect, test } from '../support/test';
 
 async function seedWork(library: Library) {

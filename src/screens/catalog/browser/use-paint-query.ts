@@ -20,12 +20,13 @@ export interface PaintQuery {
 export function usePaintQuery(allPaints: readonly Paint[]): PaintQuery {
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState<readonly PaintFilter[]>([]);
-  // The field shows each keystroke before the list catches up.
+  // The field shows each keystroke, and a chip each tap, before the list catches up.
   const deferredSearchText = useDeferredValue(searchText);
+  const deferredFilters = useDeferredValue(filters);
   const searchPaints = useMemo(() => createPaintSearch(sortByColorWheel(allPaints)), [allPaints]);
   const results = useMemo(
-    () => filterPaints(searchPaints(deferredSearchText), filters),
-    [searchPaints, deferredSearchText, filters],
+    () => filterPaints(searchPaints(deferredSearchText), deferredFilters),
+    [searchPaints, deferredSearchText, deferredFilters],
   );
 
   return {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { findSimilarPaints } from '@/domain/catalog/similar-paints';
 import type { Paint } from '@/domain/paint';
@@ -15,8 +15,14 @@ interface SimilarPaintsProps {
   activePalette: Palette | undefined;
 }
 
+function pushPaint(paint: Paint): void {
+  router.push(getPaintHref(paint.id));
+}
+
 export function SimilarPaints({ paint, paints, activePalette }: SimilarPaintsProps): ReactElement {
-  const similarPaints = useMemo(() => findSimilarPaints(paint, paints), [paint, paints]);
+  // The section is below the fold, so its rows wait until the screen's first frame is drawn.
+  const candidates = useDeferredValue(paints, []);
+  const similarPaints = useMemo(() => findSimilarPaints(paint, candidates), [paint, candidates]);
   return (
     <Section title="Similar paints">
       <View className="-mx-5 -mb-2">
@@ -25,7 +31,7 @@ export function SimilarPaints({ paint, paints, activePalette }: SimilarPaintsPro
             key={similarPaint.id}
             paint={similarPaint}
             status={getPaletteStatus(similarPaint, activePalette)}
-            onPress={() => router.push(getPaintHref(similarPaint.id))}
+            onSelect={pushPaint}
           />
         ))}
       </View>

@@ -57,6 +57,12 @@ function PaintPicker({ paints, palette }: PaintPickerProps): ReactElement {
     if (isSuccess) navigateBack();
   }, [isSuccess]);
 
+  async function addSelectedPaints(): Promise<void> {
+    await addPaints({ paletteId: palette.id, paintIds });
+    // The new tiles go at the end of the grid, which may be off screen.
+    showToast({ message: `Added ${formatPaintCount(paintIds.length)}` });
+  }
+
   function openCustomPaintForm(): void {
     if (remainingCount <= 0) showToast({ message: PALETTE_LIMIT_MESSAGE });
     else router.navigate(getCustomPaintHref({ paletteId: palette.id }));
@@ -72,7 +78,7 @@ function PaintPicker({ paints, palette }: PaintPickerProps): ReactElement {
         aria-checked={selectionIndex !== -1}
         status={isInPalette ? ALREADY_IN_PALETTE_MESSAGE : undefined}
         trailing={!isInPalette && <SelectionMarker selectionIndex={selectionIndex} />}
-        onPress={() => togglePaint(paint)}
+        onSelect={togglePaint}
       />
     );
   }
@@ -88,7 +94,7 @@ function PaintPicker({ paints, palette }: PaintPickerProps): ReactElement {
         title={hasSelection ? `Add ${formatPaintCount(paintIds.length)}` : 'Choose paints to add'}
         disabled={!hasSelection}
         busy={isBusy}
-        onPress={() => save(() => addPaints({ paletteId: palette.id, paintIds }))}
+        onPress={() => save(addSelectedPaints)}
       />
     </>
   );

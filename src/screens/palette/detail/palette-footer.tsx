@@ -48,7 +48,7 @@ export function PaletteFooter({ palette, onShowOptions }: PaletteFooterProps): R
         {palette.paints.length < MAX_PALETTE_PAINT_COUNT ? (
           <AddPaintButtons paletteId={palette.id} />
         ) : (
-          <Notice message={`Full: a palette holds ${MAX_PALETTE_PAINT_COUNT} paints.`} />
+          <Notice message={`Full at ${MAX_PALETTE_PAINT_COUNT} paints`} />
         )}
       </View>
       <IconButton outlined icon={Ellipsis} label="Palette options" onPress={onShowOptions} />

@@ -1,0 +1,45 @@
+import { seedStudioPalette } from '../../fixtures/create-seeded-services';
+import { failBrowserWrites, makeTableUnreadable, stallStorage } from '../support/app-states';
+import { capture } from '../support/capture';
+import { openApp, openTab, seedBrowser } from '../support/open-app';
+import { test } from '../support/test';
+
+for (const [name, url] of [
+  ['palette-list-error', '/palettes'],
+  ['palette-detail-error', '/palettes/any'],
+  ['catalog-error', '/catalog'],
+  ['paint-detail-error', '/(tabs)/(catalog)/paints/ds-viridian'],
+]) {
+  test(name, async ({ page }) => {
+    await seedBrowser(page, (library) => makeTableUnreadable(library, 'palettes'));
+    await openApp(page, url);
+    await page.getByRole('button', { name: 'Retry' }).waitFor();
+    await capture(page, name);
+  });
+}
+
+test('catalog-loading', async ({ page }) => {
+  await openApp(page, '/mixing-book');
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await stallStorage(page);
+  await page.getByRole('radio', { name: 'Simple RGB' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await openTab(page, 'Catalogue');
+  await page.getByText('Opening the catalogue…').waitFor();
+  await capture(page, 'catalog-loading');
+});
+
+test('palette-not-found', async ({ page }) => {
+  await openApp(page, '/palettes/missing');
+  await capture(page, 'palette-not-found');
+});
+
+test('picker-save-failed', async ({ page }) => {
+  const paletteId = await seedBrowser(page, seedStudioPalette);
+  await openApp(page, `/add-paints?paletteId=${paletteId}`);
+  await page.getByRole('checkbox', { name: /^Cadmium Lemon,/ }).click();
+  await failBrowserWrites(page);
+  await page.getByRole('button', { name: 'Add 1 paint' }).click();
+  await page.getByRole('alert').waitFor();
+  await capture(page, 'picker-save-failed');
+});
