@@ -1,3 +1,4 @@
+import { createPalette } from '@/data/palettes';
 import { seedStudioPalette } from '../../fixtures/create-seeded-services';
 import { failBrowserWrites, makeTableUnreadable, stallStorage } from '../support/app-states';
 import { capture } from '../support/capture';
@@ -19,11 +20,15 @@ for (const [name, url] of [
 }
 
 test('catalog-loading', async ({ page }) => {
-  await openApp(page, '/mixing-book');
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await seedBrowser(page, async (library) => {
+    await seedStudioPalette(library);
+    await createPalette(library, { name: 'Travel tin' });
+  });
+  await openApp(page);
+  await page.getByRole('button', { name: 'Options for Travel tin' }).click();
   await stallStorage(page);
-  await page.getByRole('radio', { name: 'Simple RGB' }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('button', { name: 'Make active' }).click();
+  await page.getByRole('button', { name: 'Close' }).click();
   await openTab(page, 'Catalogue');
   await page.getByText('Opening the catalogue…').waitFor();
   await capture(page, 'catalog-loading');
