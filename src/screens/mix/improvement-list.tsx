@@ -73,7 +73,12 @@ export function ImprovementList({
 
   if (!improvements) return <TaskFallback label="Looking through the catalogue…" {...status} />;
   if (improvements.length === 0) {
-    return <Notice message="No single added paint improves this much." />;
+    return (
+      <Notice
+        title="No single added paint improves this much."
+        message={`Your paints reach ${currentMatchPct}%, and nothing in the catalogue adds five points to that.`}
+      />
+    );
   }
   return (
     <View className="gap-2">

@@ -11,6 +11,7 @@ import { Touchable } from '@/components/touchable';
 import type { Palette } from '@/domain/palette';
 import { getSaveErrorMessage } from '@/domain/rule-error';
 import { usePalettes, useSetActivePalette } from '@/hooks/use-palettes';
+import { formatPaintCount } from '../shared/format-paint-count';
 
 const STRIP_CELL_COUNT = 4;
 
@@ -51,7 +52,7 @@ export function PaletteSwitcher({ activePalette }: { activePalette: Palette }): 
             <ListRow
               key={palette.id}
               title={palette.name}
-              description={`${palette.paints.length} ${palette.paints.length === 1 ? 'paint' : 'paints'}`}
+              description={formatPaintCount(palette.paints.length)}
               checked={palette.isActive}
               leading={
                 <SwatchStrip

@@ -37,7 +37,7 @@ function Ingredient(props: IngredientProps): ReactElement {
     <View className="flex-row items-center gap-2.5 py-1.5">
       {props.picture}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-1">
-        <View className="grow basis-[116px]">
+        <View className="grow basis-[58%]">
           <Text variant="bodyMedium">{props.name}</Text>
           {props.caption !== '' && (
             <Text variant="caption" tone={props.captionTone ?? 'muted'}>
