@@ -22,12 +22,7 @@ function seedFullPhoto(page: Page) {
 test('a photo that is being prepared', async ({ page }) => {
   await openApp(page, '/reference');
   await page.evaluate(() => {
-    const decodeImage = window.createImageBitmap;
-    // The picker decodes first, for the size. The compressor's decode then never completes.
-    window.createImageBitmap = (source) => {
-      window.createImageBitmap = () => new Promise(() => undefined);
-      return decodeImage(source);
-    };
+    window.createImageBitmap = () => new Promise(() => undefined);
   });
   await pickFile(page, loadScene('tulips'));
   await page.getByText('Preparing your photo…').waitFor();
