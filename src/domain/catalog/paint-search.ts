@@ -8,7 +8,7 @@ const MIN_TYPO_TERM_LENGTH = 4;
 const LABEL_FIELDS = ['name', 'aliases', 'brand', 'pigmentCodes'];
 const FIELD_BOOSTS = { name: 10, aliases: 1.5 };
 /** Among similar matches, a paint of the starter sets is the one most likely to be meant. */
-const STARTER_PAINT_BOOST = 1.15;
+const STARTER_PAINT_BOOST = 1.03;
 
 /**
  * Each query term uses the first of these that finds a paint. A correctly spelled term therefore
