@@ -8,7 +8,7 @@ const MIN_TYPO_TERM_LENGTH = 4;
 const LABEL_FIELDS = ['name', 'aliases', 'brand', 'pigmentCodes'];
 const FIELD_BOOSTS = { name: 10, aliases: 1.5 };
 /** Among similar matches, a paint of the starter sets is the one most likely to be meant. */
-const STARTER_PAINT_BOOST = 1.03;
+const STARTER_PAINT_BOOST = 1.1;
 
 /**
  * Each query term uses the first of these that finds a paint. A correctly spelled term therefore
@@ -33,6 +33,12 @@ function listNamePrefixes(name: string): string[] {
   );
 }
 
+/** Omits the terms of the name, which would otherwise score twice. */
+function listAliasTerms({ name, aliases }: Paint): string[] {
+  const nameTerms = extractSearchTerms(name);
+  return extractSearchTerms(aliases.join(' ')).filter((term) => !nameTerms.includes(term));
+}
+
 function createIndex(paints: readonly Paint[]): MiniSearch {
   const starterPaintIds = new Set(STARTER_SETS.flatMap(({ paintIds }) => paintIds));
   const index = new MiniSearch({
@@ -47,7 +53,7 @@ function createIndex(paints: readonly Paint[]): MiniSearch {
     paints.map((paint, paintIndex) => ({
       id: paintIndex,
       name: paint.name,
-      aliases: paint.aliases.join(' '),
+      aliases: listAliasTerms(paint).join(' '),
       brand: paint.brand,
       pigmentCodes: [...paint.pigments, ...paint.pigments.map(getBasePigmentCode)].join(' '),
       pigmentNames: paint.pigments.map(getPigmentName).join(' '),
