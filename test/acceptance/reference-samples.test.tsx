@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { listPhotos } from '@/data/photos';
 import { listRecipes } from '@/data/recipes';
+import { PAPER_HEX } from '@/domain/mixing/mix-settings';
 import { createSeededServices } from '../fixtures/create-seeded-services';
+import { createStripedRaster, encodePng } from '../fixtures/image-files';
 import { dragOnPhoto, tapPhoto } from '../fixtures/photo-gestures';
 import { seedPhoto } from '../fixtures/seed-photo';
 import {
@@ -22,6 +24,14 @@ test('a chip shows its best match', async () => {
   expect(
     await screen.findByRole('checkbox', { name: /^Sample 1, .*green, \d+% match$/ }),
   ).toBeOnTheScreen();
+});
+
+test('a white sample is matched by bare paper', async () => {
+  await openPhoto([CENTER], encodePng(createStripedRaster([PAPER_HEX])));
+
+  await press(/^Sample 1, .*Bare paper$/, 'checkbox');
+
+  expect(screen.getByText('Leave the paper bare for sample 1')).toBeOnTheScreen();
 });
 
 test('samples without a palette say how to get mixes', async () => {

@@ -5,6 +5,7 @@ import type { MixIndex } from '../mixing/mix-index';
 import { PAPER_HEX } from '../mixing/mix-settings';
 import type { Suggestion } from '../mixing/suggestion';
 import type { Task } from '../task';
+import { isBarePaperNearer } from './bare-paper';
 import type { Raster } from './raster';
 import { sampleLinearRgb } from './sample-color';
 import { applyGains } from './white-correction';
@@ -13,15 +14,15 @@ import { applyGains } from './white-correction';
 export const PAINT_TABLE_SIZE = 13;
 const COVERAGE_GRID_SIZE = 20;
 
-/** Returns the best mix, or bare paper where that is nearer: a watercolor's white is unpainted. */
+/** Returns the best mix, or bare paper where that is nearer. */
 function findNearestWash(
   index: MixIndex,
   targetHex: string,
 ): Pick<Suggestion, 'predictedHex' | 'matchPct'> {
   const mix = findBestMix(index, targetHex);
   if (!mix) throw new Error(`Expected index to have 2 or more paints, not ${index.paints.length}.`);
-  const paperMatchPct = computeMatchPct(PAPER_HEX, targetHex);
-  return paperMatchPct > mix.matchPct ? { predictedHex: PAPER_HEX, matchPct: paperMatchPct } : mix;
+  if (!isBarePaperNearer(targetHex, mix.matchPct)) return mix;
+  return { predictedHex: PAPER_HEX, matchPct: computeMatchPct(PAPER_HEX, targetHex) };
 }
 
 /**

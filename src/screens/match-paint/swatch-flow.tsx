@@ -1,13 +1,11 @@
-import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
 import type { Raster } from '@/domain/photo/raster';
 import { useTemporaryPhoto } from '@/hooks/use-photo-picking';
 
 import { navigateBack } from '../routes';
-import { PhotoFailureNotice } from '../shared/photo-failure-notice';
+import { PickPhotoFooter } from '../shared/pick-photo-footer';
 import { MeasureStep, type SwatchTarget } from './measure-step';
 import { SwatchGuide } from './swatch-guide';
 
@@ -41,17 +39,7 @@ export function SwatchFlow(target: SwatchTarget): ReactElement {
       title={target.title}
       subtitle={target.paint?.name}
       onBack={navigateBack}
-      footer={
-        <>
-          <PhotoFailureNotice picking={picking} />
-          <Button
-            icon={ImagePlus}
-            title={picking.isConverting ? 'Preparing your photo…' : 'Pick photo'}
-            busy={picking.isConverting}
-            onPress={pickPhoto}
-          />
-        </>
-      }
+      footer={<PickPhotoFooter picking={picking} onPress={pickPhoto} />}
     >
       <SwatchGuide paint={target.paint} />
     </Screen>

@@ -2,10 +2,13 @@ import { findBestMix } from '@/domain/mixing/find-suggestions';
 import type { MixIndex } from '@/domain/mixing/mix-index';
 import type { Suggestion } from '@/domain/mixing/suggestion';
 import type { Paint } from '@/domain/paint';
+import { isBarePaperNearer } from '@/domain/photo/bare-paper';
 
 export interface BestMix extends Suggestion {
   /** Paint A, then paint B. */
   paints: Paint[];
+  /** True if leaving the paper unpainted matches the target better than this mix. */
+  prefersBarePaper: boolean;
 }
 
 /** Returns null while `index` is null or has fewer than two paints. */
@@ -15,5 +18,5 @@ export function findBestMixWithPaints(index: MixIndex | null, targetHex: string)
   const paints = [mix.paintAId, mix.paintBId].flatMap((paintId) =>
     index.paints.filter(({ id }) => id === paintId),
   );
-  return { ...mix, paints };
+  return { ...mix, paints, prefersBarePaper: isBarePaperNearer(targetHex, mix.matchPct) };
 }

@@ -19,12 +19,15 @@ interface MixSummaryProps {
 
 /** One row: a color beside its best mix, with the paints, the recipe and the match. */
 export function MixSummary({ targetHex, mix }: MixSummaryProps): ReactElement {
-  if (!mix) {
+  if (!mix || mix.prefersBarePaper) {
     return (
       <View className="flex-row items-center gap-3">
-        <View className="h-10 w-14 rounded-swatch" style={{ backgroundColor: targetHex }} />
+        <View
+          className="h-10 w-14 rounded-swatch border border-border"
+          style={{ backgroundColor: targetHex }}
+        />
         <Text variant="label" tabular className="flex-1">
-          {targetHex} · {describeColor(targetHex)}
+          {targetHex} · {mix ? 'Leave the paper bare' : describeColor(targetHex)}
         </Text>
       </View>
     );

@@ -1,10 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
 import { useShowToast } from '@/components/toast';
@@ -14,7 +12,7 @@ import { usePhotos } from '@/hooks/use-photos';
 import { useUpdateSettings } from '@/hooks/use-settings';
 
 import { ROUTES } from '../routes';
-import { PhotoFailureNotice } from '../shared/photo-failure-notice';
+import { PickPhotoFooter } from '../shared/pick-photo-footer';
 import { QueryFallback } from '../shared/query-fallback';
 import { DeletePhotoSheet } from './delete-photo-sheet';
 import { PhotoCard } from './photo-card';
@@ -84,17 +82,7 @@ export function PhotoListScreen(): ReactElement {
       title="Photos"
       onBack={returnToReference}
       scrolls={false}
-      footer={
-        <>
-          <PhotoFailureNotice picking={photoImport} />
-          <Button
-            icon={ImagePlus}
-            title={photoImport.isConverting ? 'Preparing your photo…' : 'Pick photo'}
-            busy={photoImport.isConverting}
-            onPress={pickPhoto}
-          />
-        </>
-      }
+      footer={<PickPhotoFooter picking={photoImport} onPress={pickPhoto} />}
     >
       {renderContent()}
       <DeletePhotoSheet photoId={deletedPhotoId} onClose={() => setDeletedPhotoId(null)} />

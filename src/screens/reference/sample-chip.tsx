@@ -29,7 +29,7 @@ interface SampleChipProps {
 type SwatchProps = Pick<SampleChipProps, 'sample' | 'mix' | 'tonalValue'>;
 
 function SampleSwatch({ sample, mix, tonalValue }: SwatchProps): ReactElement {
-  if (mix && !tonalValue) {
+  if (mix && !mix.prefersBarePaper && !tonalValue) {
     const effects = listPaintEffects(mix.paints);
     return (
       <MatchSwatch
@@ -42,7 +42,7 @@ function SampleSwatch({ sample, mix, tonalValue }: SwatchProps): ReactElement {
   }
   return (
     <View className="h-16 rounded-swatch bg-paper p-[5px]">
-      <View className="flex-1 flex-row overflow-hidden rounded-lg">
+      <View className="flex-1 flex-row overflow-hidden rounded-lg border border-border">
         <View className="flex-1" style={{ backgroundColor: sample.hex }} />
         {tonalValue && <View className="flex-1" style={{ backgroundColor: tonalValue.grayHex }} />}
       </View>
@@ -52,6 +52,7 @@ function SampleSwatch({ sample, mix, tonalValue }: SwatchProps): ReactElement {
 
 function describeSample({ mix, tonalValue }: SwatchProps): string | null {
   if (tonalValue) return `${tonalValue.stepName ?? 'Value'} ${tonalValue.value.toFixed(1)}`;
+  if (mix?.prefersBarePaper) return 'Bare paper';
   return mix && `${mix.matchPct}% match`;
 }
 

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import type { MixIndex } from '@/domain/mixing/mix-index';
 import type { CorrectedSample } from '@/domain/photo/corrected-samples';
@@ -19,6 +20,14 @@ interface SampleMixProps {
 export function SampleMix({ sample, index }: SampleMixProps): ReactElement | null {
   const mix = findBestMixWithPaints(index, sample.hex);
   if (!mix) return null;
+  if (mix.prefersBarePaper) {
+    return (
+      <Notice
+        title={`Leave the paper bare for sample ${sample.number}`}
+        message="Unpainted paper is a closer match than any of your mixes."
+      />
+    );
+  }
   const { paintAId, paintBId, ratioA, water, paints } = mix;
   const editorParams = {
     paintAId,

@@ -121,6 +121,7 @@ test('white point', async ({ page }) => {
 
   await touch.tap({ x: 0.15, y: 0.72 });
   await expect(page.getByRole('button', { name: 'Undo white' })).toBeVisible();
+  await page.getByRole('checkbox', { name: /Bare paper$/ }).click();
   await capture(page, 'reference-white-set');
 });
 
