@@ -73,6 +73,18 @@ describe('the paints', () => {
     expect(await getShownMatchPct()).toBe(offeredPct);
   });
 
+  test('from an inactive palette are swapped within that palette', async () => {
+    await renderSeededApp(getEditorUrl({ paintBId: 'ds-opera-pink' }), async (library) => {
+      await seedStudioPalette(library);
+      const paintIds = [YELLOW_ID, 'ds-opera-pink', 'ds-cobalt-violet'];
+      await createPalette(library, { name: 'Pinks', paintIds });
+    });
+
+    await press('Swap Opera Pink');
+
+    expect(await screen.findByRole('button', { name: /^Cobalt Violet, / })).toBeOnTheScreen();
+  });
+
   test('need not be in any palette', async () => {
     await renderSeededApp(getEditorUrl(), async () => undefined);
     expect(await screen.findByRole('button', { name: 'Save to Mixing Book' })).toBeOnTheScreen();

@@ -14,6 +14,7 @@ import { NotFoundScreen } from '../../shared/not-found-screen';
 import { PaintCautions } from '../../shared/paint-cautions';
 import type { PaintSlot } from './edited-pair';
 import { ResetButton, SaveButtons } from './editor-buttons';
+import { findSourcePalette } from './find-source-palette';
 import { ImprovementSection } from './improvement-section';
 import { LiveMix } from './live-mix';
 import { PaintRows } from './paint-rows';
@@ -49,7 +50,7 @@ export function MixEditor({ params, paints, palettes, recipe }: MixEditorProps):
   if (!resolved) return <NotFoundScreen subject="mix" />;
 
   const { pair, best } = resolved;
-  const activePalette = palettes.find(({ isActive }) => isActive) ?? null;
+  const palette = findSourcePalette(palettes, [params.paintAId, params.paintBId]);
 
   function selectMix(mix: Suggestion): void {
     setPaintIds(mix);
@@ -72,9 +73,9 @@ export function MixEditor({ params, paints, palettes, recipe }: MixEditorProps):
         <PaintRows pair={pair} onSwap={setSwappedSlot} />
         <PaintCautions paints={[pair.paintA, pair.paintB]} />
       </View>
-      {activePalette && (
+      {palette && (
         <ImprovementSection
-          palette={activePalette}
+          palette={palette}
           targetHex={targetHex}
           pairMatchPct={best.matchPct}
           onSelect={selectMix}
@@ -84,7 +85,7 @@ export function MixEditor({ params, paints, palettes, recipe }: MixEditorProps):
       <SwapSheet
         slot={swappedSlot}
         pair={pair}
-        palette={activePalette}
+        palette={palette}
         onSelect={selectMix}
         onClose={() => setSwappedSlot(null)}
       />

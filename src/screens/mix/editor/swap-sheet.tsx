@@ -28,13 +28,13 @@ function SwapOptions({ slot, pair, palette, onSelect }: SwapOptionsProps): React
     .map((paint) => ({ paint, mix: findBestSwap(pair, slot, paint, model) }))
     .sort((first, second) => second.mix.matchPct - first.mix.matchPct);
 
-  if (options.length === 0) {
+  if (!palette || options.length === 0) {
     return <Notice message="Your palette has no other paints. Add some on the Palette tab." />;
   }
   return (
     <View>
       <Text variant="note" tone="muted" className="pb-2">
-        The closest that each of your paints comes when mixed with {partner.name}.
+        The closest that each paint in “{palette.name}” comes when mixed with {partner.name}.
       </Text>
       {options.map(({ paint, mix }) => (
         <Touchable
