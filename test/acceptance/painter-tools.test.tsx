@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 import * as mixingChart from '@/domain/palette-analysis/mixing-chart';
 import {
@@ -72,6 +72,18 @@ test('a mix in the grid opens the editor with its color as the target', async ()
       target: predictCatalogMix(ULTRAMARINE_ID, SIENNA_ID, 70, 60).slice(1),
     }),
   );
+});
+
+test('a double tap on a mix in the grid opens one editor', async () => {
+  await openPair('Burnt Sienna');
+  const cell = await screen.findByRole('button', { name: /^70 to 30, 60% water/ });
+
+  await act(async () => {
+    fireEvent.press(cell);
+    fireEvent.press(cell);
+  });
+
+  expect(await screen.findAllByText('Mix editor', { includeHiddenElements: true })).toHaveLength(1);
 });
 
 test('a link to a pair with an unknown paint says so', async () => {

@@ -30,7 +30,7 @@ export const RecipeRow = memo(function RecipeRow({
   const hiddenTagCount = tags.length - MAX_VISIBLE_TAG_COUNT;
   return (
     <TouchableCard
-      label={`${name}, ${describeColor(predictedHex)}, ${matchPct}% match, ${paintAName} and ${paintBName}, ${ratioA} to ${100 - ratioA}, ${water}% water, ${date}`}
+      label={`${name}, ${describeColor(predictedHex)}, ${matchPct}% match, ${paintAName} and ${paintBName}, ${ratioA} to ${100 - ratioA}, ${water}% water, ${[date, ...tags].join(', ')}`}
       onPress={() => router.navigate(getRecipeHref(recipe.id))}
       className="mb-2 flex-row gap-3 p-3"
     >

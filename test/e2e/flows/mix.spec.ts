@@ -37,6 +37,20 @@ test('the rows stay still while a drag crosses into difficult colors', async ({ 
   expect(lastCardTops.size).toBe(1);
 });
 
+test('the rows stay still while their cautions come and go', async ({ page }) => {
+  await seedBrowser(page, seedStudioPalette);
+  await openApp(page, '/mix?target=D9573B');
+  await getCards(page).first().waitFor();
+  const lastCardTops = new Set<number>();
+
+  const touch = await createTouch(getSlider(page, 'Hue'));
+  await touch.drag({ x: 0.05, y: 0.5 }, { x: 0.95, y: 0.5 }, async () =>
+    lastCardTops.add((await getCards(page).last().boundingBox()).y),
+  );
+
+  expect(lastCardTops.size).toBe(1);
+});
+
 test('check 6: the mix changes at each step of a drag on the water slider', async ({ page }) => {
   await seedBrowser(page, seedStudioPalette);
   await openApp(page, getEditorUrl());

@@ -109,6 +109,14 @@ test('chart and range with too few paints', async ({ page }) => {
   await capture(page, 'range-empty');
 });
 
+test('chart while it is painted', async ({ page }) => {
+  await openPalette(page, (library) => seedCatalogPalette(library, 60));
+  await stallTaskAtProgress(page, 5);
+  await selectSegment(page, 'Mixing chart');
+  await page.getByRole('progressbar').waitFor();
+  await capture(page, 'chart-loading');
+});
+
 test('range while it is measured', async ({ page }) => {
   await openPalette(page, (library) => seedCatalogPalette(library, 40));
   await stallTaskAtProgress(page, 10);
