@@ -1,4 +1,5 @@
 import {
+  convertHexToLab,
   convertLabToLch,
   convertLabToLinearRgb,
   convertLinearRgbToLab,
@@ -6,6 +7,7 @@ import {
 } from '@/domain/color/lab';
 import { convertSpectrumToWideRgb } from '@/domain/mixing/spectral/bands';
 import { decomposeColor } from '@/domain/mixing/spectral/decompose-color';
+import { isUltramarinePaint } from '@/domain/mixing/spectral/undertone';
 import {
   convertLinearRgbToWideRgb,
   WIDE_RGB_TO_LINEAR_RGB,
@@ -16,10 +18,12 @@ import { minimizeCost } from '../../benchmark/accuracy/minimize';
 /** Even a black watercolor dries about this light. */
 const MIN_LIGHTNESS = 21;
 /** A transparent paint without black pigment scatters less light, and can dry darker than a black. */
-const MIN_TRANSPARENT_LIGHTNESS = 16;
+const MIN_TRANSPARENT_LIGHTNESS = 13;
 /** The reflectance that a full-strength coat keeps in its most absorbed band. */
 const SURFACE_REFLECTANCE = 0.01;
 const MIN_BODY_REFLECTANCE = 0.001;
+/** A measured strong coat of ultramarine. Deepening its wash gives a blue that is too green. */
+const MEASURED_ULTRAMARINE_HEX = '#312B96';
 
 const WEAK_PIGMENTS = /^(PV14|PV15|PV16|PV49|PBk11)$/;
 /** Prussian blue, whose measured strong coats are L* 10 to 18. */
@@ -41,7 +45,7 @@ function estimateStrengthMultiple({ pigments, transparency }: Paint, wash: Lab):
   const isWarm = hue < 135 || hue > 335;
 
   if (hasOnly(WEAK_PIGMENTS)) return 10;
-  if (hasOnly(STRONG_PIGMENTS)) return 6;
+  if (hasOnly(STRONG_PIGMENTS)) return 9;
   if (chroma < 12 && lightness < 55) return 5;
   if (!isWarm) return isMineral ? 4 : 3.2;
   if (isMineral) return transparency === 'opaque' ? 2 : 2.8;
@@ -80,8 +84,9 @@ function deepenWash(wash: Lab, multiple: number): Lab {
   return convertLinearRgbToLab([red, green, blue]);
 }
 
-/** Returns `wash`, deepened until it has the lightness of `paint` at full strength. */
+/** Returns the color of `paint` at full strength: `wash`, deepened to the expected lightness. */
 export function estimateFullStrengthLab(paint: Paint, wash: Lab): Lab {
+  if (isUltramarinePaint(paint.pigments)) return convertHexToLab(MEASURED_ULTRAMARINE_HEX);
   const lightness = estimateFullStrengthLightness(paint, wash);
   const [logMultiple] = minimizeCost(
     ([candidate]) => Math.abs(deepenWash(wash, Math.exp(candidate))[0] - lightness),

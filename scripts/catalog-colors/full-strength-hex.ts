@@ -1,7 +1,14 @@
 import { computeDeltaE2000 } from '@/domain/color/delta-e-2000';
-import { convertHexToLab, convertLabToHex, type Lab } from '@/domain/color/lab';
+import {
+  convertHexToLab,
+  convertLabToHex,
+  convertLabToLinearRgb,
+  type Lab,
+} from '@/domain/color/lab';
 import { convertHexToRgb, convertRgbToHex } from '@/domain/color/srgb';
 import { spectralModel } from '@/domain/mixing/spectral-model';
+import { decomposeColor } from '@/domain/mixing/spectral/decompose-color';
+import { convertLinearRgbToWideRgb } from '@/domain/mixing/spectral/wide-rgb';
 import type { Paint } from '@/domain/paint';
 import { computeWashError } from '../../benchmark/accuracy/errors';
 import { minimizeCost } from '../../benchmark/accuracy/minimize';
@@ -10,6 +17,15 @@ import { removeBronzing } from './remove-bronzing';
 
 /** The wash is a measurement and the full-strength color an estimate, so the wash weighs more. */
 const WASH_WEIGHT = 2;
+/** About the surface reflection of a measured coat. */
+const MAX_SURFACE_REFLECTANCE = 0.03;
+/** The error, in CIEDE2000 units, of one unit of missing surface reflectance. */
+const SURFACE_ERROR_SCALE = 1500;
+
+function estimateSurfaceReflectance(lab: Lab): number {
+  const { whiteContent } = decomposeColor(convertLinearRgbToWideRgb(convertLabToLinearRgb(lab)));
+  return Math.min(whiteContent, MAX_SURFACE_REFLECTANCE);
+}
 
 function convertLabPointToHex([lightness, a, b]: number[]): string {
   return convertLabToHex([lightness, a, b]);
@@ -27,13 +43,19 @@ function convertRgbPointToHex(point: number[]): string {
 export function deriveFullStrengthHex(paint: Paint, publishedWash: Lab): string {
   const wash = removeBronzing(paint, publishedWash);
   const estimate = estimateFullStrengthLab(paint, wash);
+  const expectedSurface = estimateSurfaceReflectance(estimate);
   const computeCost = (hex: string): number => {
     const washError = computeWashError({ ...paint, hex }, wash, spectralModel);
     const lab = convertHexToLab(hex);
     // Without the L* term, a wash outside the sRGB gamut would pull the hex toward its own lightness.
     const lightnessError = lab[0] - estimate[0];
+    // CIEDE2000 barely sees the surface reflection of a saturated color, but its mixes show it.
+    const surfaceError =
+      SURFACE_ERROR_SCALE * Math.max(0, expectedSurface - estimateSurfaceReflectance(lab));
     return (
-      WASH_WEIGHT * (washError ** 2 + lightnessError ** 2) + computeDeltaE2000(lab, estimate) ** 2
+      WASH_WEIGHT * (washError ** 2 + lightnessError ** 2) +
+      surfaceError ** 2 +
+      computeDeltaE2000(lab, estimate) ** 2
     );
   };
 

@@ -1,4 +1,5 @@
 import catalog from '../../../assets/catalog.json';
+import { computeHexDeltaE } from '../../../test/fixtures/color-difference';
 import { STARTER_SETS } from '../catalog/starter-sets';
 import { convertHexToLch } from '../color/lab';
 import { paintSchema } from '../paint';
@@ -11,9 +12,15 @@ function getPaint(id: string) {
   return paintSchema.parse(catalog.paints.find((paint) => paint.id === id));
 }
 
+function predictHex(paintAId: string, paintBId: string, ratioA: number, water: number) {
+  return predictMix({ paintA: getPaint(paintAId), paintB: getPaint(paintBId), ratioA, water });
+}
+
 function listMixColors(paintAId: string, paintBId: string, water: number) {
-  const paints = { paintA: getPaint(paintAId), paintB: getPaint(paintBId) };
-  return RATIO_STEPS.map((ratioA) => convertHexToLch(predictMix({ ...paints, ratioA, water })));
+  return RATIO_STEPS.map((ratioA) => ({
+    ratioA,
+    ...convertHexToLch(predictHex(paintAId, paintBId, ratioA, water)),
+  }));
 }
 
 function findMostNeutralMix(paintAId: string, paintBId: string, water: number) {
@@ -62,6 +69,60 @@ test('Hansa Yellow Light and Phthalo Blue make a cleaner green than New Gamboge 
   );
   const dullChroma = findMaxChroma('ds-new-gamboge', 'ds-french-ultramarine', greenHues);
   expect(cleanChroma).toBeGreaterThan(dullChroma + 15);
+});
+
+describe('mixes with French Ultramarine', () => {
+  const predictColor = (paintId: string, ratio: number, water: number) =>
+    convertHexToLch(predictHex(paintId, 'ds-french-ultramarine', ratio, water));
+
+  test.each([0, 40])('Hansa Yellow Light is duller than with Phthalo Blue at water %i', (water) => {
+    const phthaloHex = predictHex(
+      'ds-hansa-yellow-light',
+      'ds-phthalo-blue-green-shade',
+      50,
+      water,
+    );
+    expect(predictColor('ds-hansa-yellow-light', 50, water).chroma).toBeLessThan(
+      0.6 * convertHexToLch(phthaloHex).chroma,
+    );
+  });
+
+  test.each(['ds-new-gamboge', 'ds-yellow-ochre', 'ds-burnt-sienna', 'ds-pyrrol-scarlet'])(
+    'one part in four of %s makes a blue-gray wash, not a teal',
+    (paintId) => {
+      const { hue, chroma } = predictColor(paintId, 25, 40);
+      expect(hue).toBeGreaterThan(235);
+      expect(chroma).toBeLessThan(25);
+    },
+  );
+});
+
+describe('the ends of the ratio scale', () => {
+  test.each([0, 40])('ultramarine with a trace of lemon stays blue at water %i', (water) => {
+    const hex = predictHex('ds-hansa-yellow-light', 'ds-french-ultramarine', 5, water);
+    expect(convertHexToLch(hex).hue).toBeGreaterThan(275);
+  });
+
+  test.each([0, 40])('gamboge with a trace of ultramarine stays yellow at water %i', (water) => {
+    const hex = predictHex('ds-new-gamboge', 'ds-french-ultramarine', 95, water);
+    const { lightness, hue } = convertHexToLch(hex);
+    expect(lightness).toBeGreaterThan(60);
+    expect(hue).toBeLessThan(100);
+  });
+
+  test.each([0, 40])('alizarin neutralizes Viridian near 1:3 at water %i', (water) => {
+    const { ratioA } = findMostNeutralMix('ds-permanent-alizarin-crimson', 'ds-viridian', water);
+    expect(Math.abs(ratioA - 25)).toBeLessThanOrEqual(10);
+  });
+
+  test('every step between washes of gamboge and ultramarine is visible but small', () => {
+    const hexes = [0, ...RATIO_STEPS, 100].map((ratioA) =>
+      predictHex('ds-new-gamboge', 'ds-french-ultramarine', ratioA, 40),
+    );
+    const stepSizes = hexes.slice(1).map((hex, index) => computeHexDeltaE(hex, hexes[index]));
+    expect(Math.min(...stepSizes)).toBeGreaterThan(1);
+    expect(Math.max(...stepSizes)).toBeLessThan(10);
+  });
 });
 
 describe('the Classic 12 starter set', () => {

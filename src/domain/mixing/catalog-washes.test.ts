@@ -1,20 +1,21 @@
+import fc from 'fast-check';
 import catalog from '../../../assets/catalog.json';
 import { computeDeltaE2000 } from '../color/delta-e-2000';
 import { convertHexToLab, convertHexToLch, convertLabToLch, type Lab } from '../color/lab';
 import { paintSchema } from '../paint';
-import { PAPER_HEX, WATER_STEPS } from './mix-settings';
+import { PAPER_HEX, RATIO_STEPS, WATER_STEPS } from './mix-settings';
+import { predictMix } from './predict-mix';
 import { predictWashes } from './predict-washes';
 import { spectralModel } from './spectral-model';
 
 const paperLab = convertHexToLab(PAPER_HEX);
 
-const paints = paintSchema
-  .array()
-  .parse(catalog.paints)
-  .map((paint) => ({
-    name: paint.name,
-    washes: predictWashes(paint, WATER_STEPS, spectralModel).map(convertHexToLab),
-  }));
+const catalogPaints = paintSchema.array().parse(catalog.paints);
+
+const paints = catalogPaints.map((paint) => ({
+  name: paint.name,
+  washes: predictWashes(paint, WATER_STEPS, spectralModel).map(convertHexToLab),
+}));
 
 /** Whites and pearls are too near the paper's color to have nine visible steps toward it. */
 const coloredPaints = paints.filter(({ washes }) => computeDeltaE2000(washes[0], paperLab) > 15);
@@ -32,6 +33,24 @@ test('each water step is lighter', () => {
   const isLightening = (washes: Lab[]) =>
     washes.slice(1).every(([lightness], index) => lightness > washes[index][0]);
   expect(listViolations(coloredPaints, isLightening)).toEqual([]);
+});
+
+test('more water never visibly darkens a mix of two paints', () => {
+  const paintArbitrary = fc.constantFrom(...catalogPaints);
+  const mixArbitrary = fc.record({
+    paintA: paintArbitrary,
+    paintB: paintArbitrary,
+    ratioA: fc.constantFrom(...RATIO_STEPS),
+    water: fc.nat(80),
+  });
+  fc.assert(
+    fc.property(mixArbitrary, (mix) => {
+      const [lightness] = convertHexToLab(predictMix(mix));
+      const [dilutedLightness] = convertHexToLab(predictMix({ ...mix, water: mix.water + 10 }));
+      expect(dilutedLightness).toBeGreaterThan(lightness - 0.5);
+    }),
+    { numRuns: 1000 },
+  );
 });
 
 test('each water step is visible, at a CIEDE2000 above 1', () => {

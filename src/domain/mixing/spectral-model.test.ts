@@ -26,7 +26,7 @@ const paintArbitrary = fc
   .tuple(
     fc.oneof(hexArbitrary, fc.constantFrom(...CORNER_HEXES)),
     fc.constantFrom(...TRANSPARENCIES),
-    fc.subarray(['PB27', 'PBk6', 'PY3']),
+    fc.subarray(['PB27', 'PB29', 'PBk6', 'PY3']),
   )
   .map(([hex, transparency, pigments]) => createPaint(hex, { transparency, pigments }));
 
@@ -129,6 +129,12 @@ test('a near-black Prussian blue mixes with white to a blue, not a violet', () =
   const { hue } = convertHexToLch(predictMix({ paintA, paintB, ratioA: 35, water: 0 }));
   expect(hue).toBeGreaterThan(245);
   expect(hue).toBeLessThan(285);
+});
+
+test('a violet coat of ultramarine dilutes to a blue', () => {
+  const paint = createPaint('#312B96', { pigments: ['PB29'] });
+  const wash = predictMix({ paintA: paint, paintB: paint, ratioA: 100, water: 50 });
+  expect(convertHexToLch(wash).hue).toBeLessThan(290);
 });
 
 describe('the best match of pure yellow and pure blue for #4C8C3A', () => {

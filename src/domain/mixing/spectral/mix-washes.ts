@@ -1,19 +1,18 @@
-import { convertHexToLinearRgb } from '../../color/srgb';
-import { PAPER_HEX, WATER_RANGE } from '../mix-settings';
+import { WATER_RANGE } from '../mix-settings';
 import type { PreparedPaint } from '../mixing-model';
 import { BAND_COUNT, BLUE_WEIGHTS, GREEN_WEIGHTS, RED_WEIGHTS } from './bands';
+import { BASE_MARGIN, PAPER_WIDE_RGB } from './dilution-curve';
 import {
   BRONZING_INDEX,
-  CHROMA_GAIN_INDEX,
   GAIN_INDEX,
+  GLAZE_INDEX,
   SCATTERING_INDEX,
   SURFACE_INDEX,
+  TINT_INDEX,
 } from './prepare-paint';
-import { convertLinearRgbToWideRgb, WIDE_RGB_TO_LINEAR_RGB } from './wide-rgb';
+import { WIDE_RGB_TO_LINEAR_RGB } from './wide-rgb';
 
-const [PAPER_RED, PAPER_GREEN, PAPER_BLUE] = convertLinearRgbToWideRgb(
-  convertHexToLinearRgb(PAPER_HEX),
-);
+const [PAPER_RED, PAPER_GREEN, PAPER_BLUE] = PAPER_WIDE_RGB;
 
 // On Hermes, applying the matrix inline is faster than a call per wash.
 const [RED_FROM_RED, RED_FROM_GREEN, RED_FROM_BLUE] = WIDE_RGB_TO_LINEAR_RGB[0];
@@ -21,15 +20,11 @@ const [GREEN_FROM_RED, GREEN_FROM_GREEN, GREEN_FROM_BLUE] = WIDE_RGB_TO_LINEAR_R
 const [BLUE_FROM_RED, BLUE_FROM_GREEN, BLUE_FROM_BLUE] = WIDE_RGB_TO_LINEAR_RGB[2];
 
 // Hermes would otherwise look up the global `Math` on each call.
-const { cbrt, max, min, sqrt } = Math;
+const { cbrt, min, sqrt } = Math;
 
 const MAX_WATER = WATER_RANGE.max;
-/** The fraction of the distance from the paper to the mix that remains at `MAX_WATER`. */
-const TINT_STRENGTH = 0.18;
-/** Keeps each diluted channel clear of 0, where a trace of color would decide the hue of a tint. */
-const BASE_MARGIN = 0.003;
-/** Avoids a division by 0 for a mix whose three channels are equal. */
-const EPSILON = 1e-9;
+/** A share below this counts as a trace. It is the least share in the measured mixes. */
+const TRACE_SHARE = 1 / 3;
 
 /**
  * Implements `MixingModel.mixWashes`. This is the inner loop of the mix index, so it holds each
@@ -47,9 +42,14 @@ export function mixSpectralWashes(
   const surface = shareA * paintA[SURFACE_INDEX] + shareB * paintB[SURFACE_INDEX];
   const gain = shareA * paintA[GAIN_INDEX] + shareB * paintB[GAIN_INDEX];
 
+  // Kubelka-Munk assumes a layer of infinite depth, which darkens by the square root of a trace of
+  // pigment. A layer on paper darkens in proportion to it, so a small share enters squared.
+  const effectiveShareA = shareA < TRACE_SHARE ? (shareA * shareA) / TRACE_SHARE : shareA;
+  const effectiveShareB = shareB < TRACE_SHARE ? (shareB * shareB) / TRACE_SHARE : shareB;
+
   // Two-constant Kubelka-Munk: K and S both add, so K/S is averaged by each paint's share of S.
-  const scatteringA = shareA * paintA[SCATTERING_INDEX];
-  const scatteringB = shareB * paintB[SCATTERING_INDEX];
+  const scatteringA = effectiveShareA * paintA[SCATTERING_INDEX];
+  const scatteringB = effectiveShareB * paintB[SCATTERING_INDEX];
   const weightA = scatteringA / (scatteringA + scatteringB);
   const weightB = scatteringB / (scatteringA + scatteringB);
   let bodyRed = 0;
@@ -67,46 +67,40 @@ export function mixSpectralWashes(
   bodyBlue *= gain;
 
   // Water acts on the reflectance above `base`, in cube roots, where equal steps look equal.
-  const base = surface + min(0, bodyRed, bodyGreen, bodyBlue) - BASE_MARGIN;
+  const isInGamut = bodyRed >= 0 && bodyGreen >= 0 && bodyBlue >= 0;
+  const margin = isInGamut ? BASE_MARGIN : BASE_MARGIN - min(bodyRed, bodyGreen, bodyBlue);
+  const base = surface - margin;
   // Bronzing is surface reflection in the red channel only.
   const redBase = base + shareA * paintA[BRONZING_INDEX] + shareB * paintB[BRONZING_INDEX];
   const paperRed = PAPER_RED - redBase;
   const paperGreen = PAPER_GREEN - base;
   const paperBlue = PAPER_BLUE - base;
-  const mixRed = cbrt((surface + bodyRed - base) / paperRed);
-  const mixGreen = cbrt((surface + bodyGreen - base) / paperGreen);
-  const mixBlue = cbrt((surface + bodyBlue - base) / paperBlue);
+  const mixRed = cbrt((bodyRed + margin) / paperRed);
+  const mixGreen = cbrt((bodyGreen + margin) / paperGreen);
+  const mixBlue = cbrt((bodyBlue + margin) / paperBlue);
 
-  const darkestMix = min(mixRed, mixGreen, mixBlue);
-  const lightestMix = max(mixRed, mixGreen, mixBlue);
-  const chromaGain = shareA * paintA[CHROMA_GAIN_INDEX] + shareB * paintB[CHROMA_GAIN_INDEX];
+  // A wash is too thin to scatter, so absorptions add by share alone. They are the inverse squares
+  // of the glaze's roots, and in the much thinner tint, each root's distance from the paper.
+  const glazeRed = 1 / sqrt(shareA * paintA[GLAZE_INDEX] + shareB * paintB[GLAZE_INDEX]);
+  const glazeGreen = 1 / sqrt(shareA * paintA[GLAZE_INDEX + 1] + shareB * paintB[GLAZE_INDEX + 1]);
+  const glazeBlue = 1 / sqrt(shareA * paintA[GLAZE_INDEX + 2] + shareB * paintB[GLAZE_INDEX + 2]);
+  const tintRed = shareA * paintA[TINT_INDEX] + shareB * paintB[TINT_INDEX];
+  const tintGreen = shareA * paintA[TINT_INDEX + 1] + shareB * paintB[TINT_INDEX + 1];
+  const tintBlue = shareA * paintA[TINT_INDEX + 2] + shareB * paintB[TINT_INDEX + 2];
 
-  // The tint is the wash at the most water. Its darkest and lightest channels set its chroma.
-  const darkestTint = 1 - TINT_STRENGTH * (1 - darkestMix);
-  const lightestTint =
-    1 - (TINT_STRENGTH * (1 - lightestMix)) / (1 + chromaGain * (lightestMix / darkestMix - 1));
-  // The middle channel keeps its relative position between those two, and so the tint keeps the
-  // hue. In roots alone, blues would turn cyan; in their squares, oranges would turn pink.
-  const darkestPosition = darkestMix * (1 + darkestMix);
-  const tintSlope =
-    (lightestTint - darkestTint) / (lightestMix * (1 + lightestMix) - darkestPosition + EPSILON);
-  const tintOffset = darkestTint - tintSlope * darkestPosition;
-  const redRise = tintOffset + tintSlope * mixRed * (1 + mixRed) - mixRed;
-  const greenRise = tintOffset + tintSlope * mixGreen * (1 + mixGreen) - mixGreen;
-  const blueRise = tintOffset + tintSlope * mixBlue * (1 + mixBlue) - mixBlue;
-
-  // The darkest channel rises linearly to the tint, and the others along a parabola above that
-  // line. This gives medium washes the chroma and the shift in hue of real paint.
-  const redCurvature = chromaGain * (1 - mixRed) * (1 - darkestMix / mixRed);
-  const greenCurvature = chromaGain * (1 - mixGreen) * (1 - darkestMix / mixGreen);
-  const blueCurvature = chromaGain * (1 - mixBlue) * (1 - darkestMix / mixBlue);
+  // The Bézier curve from the mix past the glaze to the tint, as a polynomial in `dilution`.
+  const redSlope = 2 * (glazeRed - mixRed);
+  const greenSlope = 2 * (glazeGreen - mixGreen);
+  const blueSlope = 2 * (glazeBlue - mixBlue);
+  const redCurvature = tintRed - mixRed - redSlope;
+  const greenCurvature = tintGreen - mixGreen - greenSlope;
+  const blueCurvature = tintBlue - mixBlue - blueSlope;
 
   for (let index = 0, count = waters.length; index < count; index++) {
     const dilution = waters[index] / MAX_WATER;
-    const concentration = 1 - dilution;
-    const redRoot = mixRed + dilution * (redRise + concentration * redCurvature);
-    const greenRoot = mixGreen + dilution * (greenRise + concentration * greenCurvature);
-    const blueRoot = mixBlue + dilution * (blueRise + concentration * blueCurvature);
+    const redRoot = mixRed + dilution * (redSlope + dilution * redCurvature);
+    const greenRoot = mixGreen + dilution * (greenSlope + dilution * greenCurvature);
+    const blueRoot = mixBlue + dilution * (blueSlope + dilution * blueCurvature);
     const red = redBase + paperRed * redRoot * redRoot * redRoot;
     const green = base + paperGreen * greenRoot * greenRoot * greenRoot;
     const blue = base + paperBlue * blueRoot * blueRoot * blueRoot;

@@ -13,9 +13,9 @@ export interface SpectralParameters {
 
 /** The output of `npm run fit:model`, on all measured mixes. */
 export const FITTED_PARAMETERS: SpectralParameters = {
-  maxSurfaceReflectance: 0.0514,
-  maxSurfaceShare: 0.924,
-  minBodyReflectance: 0.000238,
+  maxSurfaceReflectance: 0.0659,
+  maxSurfaceShare: 0.905,
+  minBodyReflectance: 0.000253,
   opaqueScattering: 2.72,
-  darknessExponent: 0.281,
+  darknessExponent: 0.25,
 };
