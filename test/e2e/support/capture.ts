@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import tailwindConfig from '../../../tailwind.config';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
@@ -18,8 +18,12 @@ const LARGE_TEXT_CSS = Object.entries(tailwindConfig.theme.extend.fontSize)
   })
   .join('\n');
 
-async function saveScreenshot(page: Page, variant: string, name: string) {
+async function saveScreenshot(page: Page, variant: string, name: string, readyLocator?: Locator) {
   await page.waitForTimeout(SETTLE_MS);
+  if (readyLocator) {
+    await readyLocator.waitFor();
+    await page.waitForTimeout(SETTLE_MS);
+  }
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png` });
 }
 
@@ -35,14 +39,22 @@ async function expectAccessible(page: Page, name: string) {
   expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
 }
 
-/**
- * Saves the current state in light and dark, and checks its accessibility in both.
- * With `allSizes`, also saves it on a small phone, on a tablet and with 200% text.
- */
-export async function capture(page: Page, name: string, { allSizes = false } = {}) {
+interface CaptureOptions {
+  /** Also saves the state on a small phone, on a tablet and with 200% text. */
+  allSizes?: boolean;
+  /** Awaited before each image, for content that is laid out again after a resize. */
+  readyLocator?: Locator;
+}
+
+/** Saves the current state in light and dark, and checks its accessibility in both. */
+export async function capture(
+  page: Page,
+  name: string,
+  { allSizes = false, readyLocator }: CaptureOptions = {},
+) {
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
-    await saveScreenshot(page, colorScheme, name);
+    await saveScreenshot(page, colorScheme, name, readyLocator);
     await expectAccessible(page, `${name} (${colorScheme})`);
   }
   await page.emulateMedia({ colorScheme: 'light' });
@@ -51,10 +63,10 @@ export async function capture(page: Page, name: string, { allSizes = false } = {
   const phoneViewport = page.viewportSize();
   for (const [variant, viewport] of Object.entries(EXTRA_VIEWPORTS)) {
     await page.setViewportSize(viewport);
-    await saveScreenshot(page, variant, name);
+    await saveScreenshot(page, variant, name, readyLocator);
   }
   await page.setViewportSize(phoneViewport);
   const style = await page.addStyleTag({ content: LARGE_TEXT_CSS });
-  await saveScreenshot(page, 'large-text', name);
+  await saveScreenshot(page, 'large-text', name, readyLocator);
   await style.evaluate((element) => element.remove());
 }
