@@ -1,4 +1,5 @@
 import { findBestMix } from '@/domain/mixing/find-suggestions';
+import { GOOD_MATCH_PCT } from '@/domain/mixing/match';
 import type { MixIndex } from '@/domain/mixing/mix-index';
 import type { Suggestion } from '@/domain/mixing/suggestion';
 import type { Paint } from '@/domain/paint';
@@ -7,7 +8,7 @@ import { isBarePaperNearer } from '@/domain/photo/bare-paper';
 export interface BestMix extends Suggestion {
   /** Paint A, then paint B. */
   paints: Paint[];
-  /** True if leaving the paper unpainted matches the target better than this mix. */
+  /** True if leaving the paper unpainted matches the target well, and better than this mix. */
   prefersBarePaper: boolean;
 }
 
@@ -18,5 +19,7 @@ export function findBestMixWithPaints(index: MixIndex | null, targetHex: string)
   const paints = [mix.paintAId, mix.paintBId].flatMap((paintId) =>
     index.paints.filter(({ id }) => id === paintId),
   );
-  return { ...mix, paints, prefersBarePaper: isBarePaperNearer(targetHex, mix.matchPct) };
+  // Bare paper is no answer for a color that it matches badly, even if every mix is worse.
+  const prefersBarePaper = isBarePaperNearer(targetHex, Math.max(mix.matchPct, GOOD_MATCH_PCT));
+  return { ...mix, paints, prefersBarePaper };
 }

@@ -15,6 +15,9 @@ import type { TonalValue } from '@/domain/photo/values';
 import { useOpenTab } from '../shared/use-open-tab';
 import type { BestMix } from './best-mix';
 
+/** Paper is light in both themes, so its outline does not follow the theme. */
+const PAPER_OUTLINE_COLOR = '#0000001A';
+
 interface SampleChipProps {
   sample: CorrectedSample;
   mix: BestMix | null;
@@ -42,7 +45,10 @@ function SampleSwatch({ sample, mix, tonalValue }: SwatchProps): ReactElement {
   }
   return (
     <View className="h-16 rounded-swatch bg-paper p-[5px]">
-      <View className="flex-1 flex-row overflow-hidden rounded-lg border border-border">
+      <View
+        className="flex-1 flex-row overflow-hidden rounded-lg border"
+        style={{ borderColor: PAPER_OUTLINE_COLOR }}
+      >
         <View className="flex-1" style={{ backgroundColor: sample.hex }} />
         {tonalValue && <View className="flex-1" style={{ backgroundColor: tonalValue.grayHex }} />}
       </View>
