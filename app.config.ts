@@ -30,6 +30,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icons/icon.png',
   updates: { enabled: false },
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,

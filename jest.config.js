@@ -12,10 +12,19 @@ const UNCOMPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+const [babelTransformer, babelOptions] = expoPreset.transform[SCRIPT_PATTERN];
+/** Components are tested as React Compiler emits them for the app. */
+const scriptTransform = [
+  babelTransformer,
+  { ...babelOptions, caller: { ...babelOptions.caller, supportsReactCompiler: true } },
+];
+
 const sharedConfig = {
   transform: {
     ...expoPreset.transform,
-    '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'],
+    [SCRIPT_PATTERN]: scriptTransform,
+    '\\.mjs$': scriptTransform,
   },
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`,

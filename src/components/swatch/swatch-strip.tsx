@@ -5,20 +5,20 @@ import { WashLayers } from './wash-layers';
 
 interface SwatchStripProps extends SwatchPaperProps {
   hexes: readonly string[];
-  /** The strip has this many equal cells; colors past it are left out. */
+  /** The strip has this many equal cells, by default one a color. Colors past it are left out. */
   cellCount?: number;
 }
 
 /** A row of small even washes: a palette or a collection at a glance. */
 export function SwatchStrip({
   hexes,
-  cellCount = hexes.length,
+  cellCount,
   label,
   className,
 }: SwatchStripProps): ReactElement {
   return (
     <SwatchPaper label={label} className={className}>
-      {Array.from({ length: cellCount }, (_, index) => (
+      {Array.from({ length: cellCount ?? hexes.length }, (_, index) => (
         <View key={index} className="flex-1">
           {index < hexes.length && (
             <WashLayers hexes={[hexes[index]]} shape="square" variation={index} />

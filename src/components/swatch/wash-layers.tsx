@@ -15,6 +15,24 @@ const styles = StyleSheet.create({
   texture: { position: 'absolute', width: '100%', height: '100%' },
 });
 
+interface TextureProps {
+  source: number;
+  opacity: number;
+  variation: number;
+}
+
+function Texture({ source, opacity, variation }: TextureProps): ReactElement {
+  const transform = [{ scaleX: variation & 2 ? -1 : 1 }, { scaleY: variation & 1 ? -1 : 1 }];
+  return (
+    <Image
+      source={source}
+      resizeMode="stretch"
+      fadeDuration={0}
+      style={[styles.texture, { opacity, transform }]}
+    />
+  );
+}
+
 interface WashLayersProps extends Wash {
   shape: keyof typeof WASH_TEXTURES;
   /** Any integer. It mirrors the textures, so that neighboring swatches differ. */
@@ -35,17 +53,6 @@ export function WashLayers({
   const { underlayHexes, grainOpacity, sheenOpacity } = computeWashLayerColors({ hexes, effects });
   const [firstHex, secondHex, ...otherHexes] = underlayHexes;
   const underlayStyle = shape === 'half' ? styles.halfUnderlay : styles.underlay;
-  const mirrorStyle = {
-    transform: [{ scaleX: variation & 2 ? -1 : 1 }, { scaleY: variation & 1 ? -1 : 1 }],
-  };
-  const renderTexture = (source: number, opacity: number): ReactElement => (
-    <Image
-      source={source}
-      resizeMode="stretch"
-      fadeDuration={0}
-      style={[styles.texture, mirrorStyle, { opacity }]}
-    />
-  );
 
   return (
     <>
@@ -59,9 +66,11 @@ export function WashLayers({
           style={underlayStyle}
         />
       )}
-      {renderTexture(textures.grain, grainOpacity)}
-      {sheenOpacity > 0 && renderTexture(SHEEN_TEXTURE, sheenOpacity)}
-      {renderTexture(textures.outline, 1)}
+      <Texture source={textures.grain} opacity={grainOpacity} variation={variation} />
+      {sheenOpacity > 0 && (
+        <Texture source={SHEEN_TEXTURE} opacity={sheenOpacity} variation={variation} />
+      )}
+      <Texture source={textures.outline} opacity={1} variation={variation} />
     </>
   );
 }

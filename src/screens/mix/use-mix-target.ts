@@ -23,9 +23,9 @@ export function useMixTarget(): MixTarget {
   // Each navigation brings a new `params` object, so the same sample can be handed over again.
   const { params } = useRoute();
   const handover = useMemo(() => parseHandoverParams(params), [params]);
-  const [acceptedHandover, setAcceptedHandover] = useState<typeof handover>(null);
-  if (handover && handover !== acceptedHandover) {
-    setAcceptedHandover(handover);
+  const [accepted, setAccepted] = useState<{ params: unknown; sampleId?: string } | null>(null);
+  if (handover && params !== accepted?.params) {
+    setAccepted({ params, sampleId: handover.sampleId });
     setTargetHex(handover.target);
   }
 
@@ -41,6 +41,6 @@ export function useMixTarget(): MixTarget {
     return () => clearTimeout(timeout);
   }, [targetHex, updateSettings]);
 
-  const sample = useSampleSource(acceptedHandover?.sampleId).data?.sample;
+  const sample = useSampleSource(accepted?.sampleId).data?.sample;
   return { targetHex, sampleId: sample?.hex === targetHex ? sample.id : undefined, setTargetHex };
 }

@@ -77,9 +77,10 @@ export function SuggestionCard({
   paintB,
   targetHex,
   onPress,
-  isDifficult = suggestion.matchPct < GOOD_MATCH_PCT,
+  ...props
 }: SuggestionCardProps): ReactElement {
   const { ratioA, water, predictedHex, matchPct } = suggestion;
+  const isDifficult = props.isDifficult ?? matchPct < GOOD_MATCH_PCT;
   const effects = listPaintEffects([paintA, paintB]);
   const caution = getBriefEffectCaution(effects);
   const label = [
