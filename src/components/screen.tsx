@@ -1,4 +1,11 @@
-import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useDeferredValue,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,6 +38,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useContext(HasTabBarContext) ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
+  // The tap that opens a screen renders only its header and footer. The content follows in a
+  // background render, so the navigation starts at once.
+  const content = useDeferredValue(true, false) ? children : null;
   return (
     <View
       className="flex-1 bg-background"
@@ -49,10 +59,10 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={SCROLL_CONTENT_STYLE}
           >
-            <View className="grow gap-4 px-5 pb-6">{children}</View>
+            <View className="grow gap-4 px-5 pb-6">{content}</View>
           </KeyboardAwareScrollView>
         ) : (
-          <View className="flex-1">{children}</View>
+          <View className="flex-1">{content}</View>
         )}
         {footer ? (
           <KeyboardStickyView offset={{ opened: bottomInset }}>
