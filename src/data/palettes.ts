@@ -17,19 +17,26 @@ export function listPalettes(library: Library): Promise<Palette[]> {
       .orderBy('createdAt')
       .orderBy(sql`rowid`)
       .execute();
-    const paintRows = await db
+    const memberRows = await db
       .selectFrom('palettePaints')
-      .innerJoin('paints', 'paints.id', 'palettePaints.paintId')
-      .selectAll('paints')
-      .select('paletteId')
+      .select(['paletteId', 'paintId'])
       .orderBy('position')
       .execute();
+    // A paint is read once, however many palettes hold it.
+    const paintRows = await db
+      .selectFrom('paints')
+      .selectAll()
+      .where('id', 'in', db.selectFrom('palettePaints').select('paintId'))
+      .execute();
 
+    const paintsById = new Map(paintRows.map((row) => [row.id, convertRowToPaint(row)]));
     const palettesById = new Map<string, Palette>(
       paletteRows.map((row) => [row.id, { ...row, isActive: row.isActive === 1, paints: [] }]),
     );
-    for (const row of paintRows)
-      palettesById.get(row.paletteId)?.paints.push(convertRowToPaint(row));
+    for (const { paletteId, paintId } of memberRows) {
+      const paint = paintsById.get(paintId);
+      if (paint) palettesById.get(paletteId)?.paints.push(paint);
+    }
     return [...palettesById.values()];
   });
 }

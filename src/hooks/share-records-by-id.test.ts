@@ -19,3 +19,11 @@ test('a changed record has its new value', () => {
 
   expect(shareRecordsById([{ id: 'a', name: 'Old' }], next)).toEqual(next);
 });
+
+test('a nested record keeps its identity when an earlier one is deleted', () => {
+  const previous = [{ id: 'palette', paints: [{ id: 'a' }, { id: 'b' }] }];
+
+  const [palette] = shareRecordsById(previous, [{ id: 'palette', paints: [{ id: 'b' }] }]);
+
+  expect(palette.paints[0]).toBe(previous[0].paints[1]);
+});

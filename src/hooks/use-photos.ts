@@ -19,6 +19,7 @@ import {
 import type { CorrectedSample, SampledPhoto } from '@/domain/photo/corrected-samples';
 import type { Raster } from '@/domain/photo/raster';
 
+import { EMPTY_LIST_OPTIONS } from './empty-list-options';
 import { QUERY_KEYS } from './query-keys';
 import { shareRecordsById } from './share-records-by-id';
 import { useLibraryMutation, type LibraryMutation } from './use-library-mutation';
@@ -29,13 +30,17 @@ export interface SampleSource {
   sample: CorrectedSample;
 }
 
-function usePhotosQuery<Data>(select?: (photos: SampledPhoto[]) => Data): UseQueryResult<Data> {
+function usePhotosQuery<Data>(
+  select?: (photos: SampledPhoto[]) => Data,
+  { isNeeded = true } = {},
+): UseQueryResult<Data> {
   const library = useLibrary();
   return useQuery({
     queryKey: QUERY_KEYS.photos,
     queryFn: () => listPhotos(library),
     structuralSharing: shareRecordsById,
     select,
+    ...(isNeeded ? {} : EMPTY_LIST_OPTIONS),
   });
 }
 
@@ -53,13 +58,14 @@ export function usePhoto(id: string | undefined): UseQueryResult<SampledPhoto | 
 export function useSampleSource(
   sampleId: string | null | undefined,
 ): UseQueryResult<SampleSource | null> {
-  return usePhotosQuery((photos) => {
+  function findSource(photos: SampledPhoto[]): SampleSource | null {
     for (const photo of photos) {
       const sample = photo.samples.find(({ id }) => id === sampleId);
       if (sample) return { photo, sample };
     }
     return null;
-  });
+  }
+  return usePhotosQuery(findSource, { isNeeded: Boolean(sampleId) });
 }
 
 /** `data` is null if the file is missing. The URI is looked up anew each time a view needs it. */

@@ -9,6 +9,7 @@ import {
 } from '@/data/recipes';
 import { listTags, type Recipe, type RecipeInput } from '@/domain/recipe';
 
+import { EMPTY_LIST_OPTIONS } from './empty-list-options';
 import { QUERY_KEYS } from './query-keys';
 import { shareRecordsById } from './share-records-by-id';
 import { useLibraryMutation, type LibraryMutation } from './use-library-mutation';
@@ -16,13 +17,17 @@ import { useLibrary } from './use-services';
 
 const INVALIDATED_KEYS = [QUERY_KEYS.recipes, QUERY_KEYS.paintUsage];
 
-function useRecipesQuery<Data>(select?: (recipes: Recipe[]) => Data): UseQueryResult<Data> {
+function useRecipesQuery<Data>(
+  select?: (recipes: Recipe[]) => Data,
+  { isNeeded = true } = {},
+): UseQueryResult<Data> {
   const library = useLibrary();
   return useQuery({
     queryKey: QUERY_KEYS.recipes,
     queryFn: () => listRecipes(library),
     structuralSharing: shareRecordsById,
     select,
+    ...(isNeeded ? {} : EMPTY_LIST_OPTIONS),
   });
 }
 
@@ -33,7 +38,9 @@ export function useRecipes(): UseQueryResult<Recipe[]> {
 
 /** `data` is null if no recipe has `id`. */
 export function useRecipe(id: string | undefined): UseQueryResult<Recipe | null> {
-  return useRecipesQuery((recipes) => recipes.find((recipe) => recipe.id === id) ?? null);
+  return useRecipesQuery((recipes) => recipes.find((recipe) => recipe.id === id) ?? null, {
+    isNeeded: id !== undefined,
+  });
 }
 
 /** The tags of all recipes, those of the newest recipe first. */
