@@ -97,6 +97,11 @@ describe('suggestions', () => {
     expect(await screen.findByText(/^Pure yellow alone, with 50% water/)).toBeOnTheScreen();
   });
 
+  test('a white target is left as bare paper', async () => {
+    await renderSeededApp('/mix?target=FFFFFF', seedStudioPalette);
+    expect(await screen.findByText('Leave the paper bare')).toBeOnTheScreen();
+  });
+
   test('progress shows while a large palette is prepared', async () => {
     const paintIds = catalog.paints.slice(0, 60).map(({ id }) => id);
     await renderSeededApp('/mix', async (library) => {

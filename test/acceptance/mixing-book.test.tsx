@@ -190,6 +190,16 @@ describe('a target from a photo', () => {
     expect(await screen.findByRole('img', { name: 'Reference photo' })).toBeOnTheScreen();
   });
 
+  test('leads from the recipe back to the photo', async () => {
+    await handOverSample();
+    await saveFirstMix();
+    await openFirstMix();
+
+    await press(/^From your photo/);
+
+    expect(await screen.findByRole('tab', { name: 'Reference', selected: true })).toBeOnTheScreen();
+  });
+
   test('is not linked once the target has changed', async () => {
     const library = await handOverSample();
     await typeInto('Hex colour', '#AA3344');

@@ -2,6 +2,7 @@ import { findBestSinglePaint } from '../mixing/find-suggestions';
 import { GOOD_MATCH_PCT } from '../mixing/match';
 import type { MixIndex } from '../mixing/mix-index';
 import type { SinglePaintSuggestion, Suggestion } from '../mixing/suggestion';
+import { isBarePaperNearer } from '../photo/bare-paper';
 import { explainDifficulty } from './explain-difficulty';
 
 /** One paint is mentioned when it is at most this many points short of the best mix. */
@@ -34,7 +35,15 @@ export function assessTarget(
   bestMix: Suggestion,
 ): TargetAssessment {
   const wash = findRivalWash(index, targetHex, bestMix);
-  if (Math.max(bestMix.matchPct, wash?.matchPct ?? 0) < GOOD_MATCH_PCT) {
+  const paintedMatchPct = Math.max(bestMix.matchPct, wash?.matchPct ?? 0);
+  // Paper that is nearer but still a poor match leaves the target difficult.
+  if (isBarePaperNearer(targetHex, Math.max(paintedMatchPct, GOOD_MATCH_PCT - 1))) {
+    return {
+      heading: 'Leave the paper bare',
+      message: 'Unpainted paper is nearer than any of these mixes.',
+    };
+  }
+  if (paintedMatchPct < GOOD_MATCH_PCT) {
     const reason = explainDifficulty(targetHex, bestMix.predictedHex);
     return {
       heading: 'A difficult colour',

@@ -5,6 +5,7 @@ import { useCallback } from 'react';
 const FIRST_SCREEN_BY_TAB = {
   palette: 'palettes/index',
   mix: 'mix',
+  reference: 'reference',
   book: 'mixing-book',
 };
 

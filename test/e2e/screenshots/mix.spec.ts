@@ -53,6 +53,13 @@ test('a target that one paint reaches', async ({ page }) => {
   await capture(page, 'mix-single-paint');
 });
 
+test('a white target', async ({ page }) => {
+  await seedBrowser(page, seedStudioPalette);
+  await openApp(page, '/mix?target=FFFFFF');
+  await page.getByText('Leave the paper bare').waitFor();
+  await capture(page, 'mix-bare-paper');
+});
+
 test('a difficult target', async ({ page }) => {
   await seedBrowser(page, seedWarmPalette);
   await openApp(page, `/mix?target=${DEEP_BLUE_HEX.slice(1)}`);
