@@ -27,8 +27,12 @@ describe('getHueFamily', () => {
     expect(getHueFamily(createPaint(hex))).toBe(expectedFamily);
   });
 
-  it('classifies a bright ochre as an earth by its pigment', () => {
-    expect(getHueFamily(createPaint('#EA933B', { pigments: ['PY43'] }))).toBe('earth');
+  it.each([
+    ['a bright ochre', '#EA933B', 'PY43', 'earth'],
+    ['a dull umber', '#504238', 'PBr7', 'earth'],
+    ['a violet-looking ultramarine', '#3A2596', 'PB29', 'blue'],
+  ])('classifies %s by its pigment', (_, hex, pigmentCode, expectedFamily) => {
+    expect(getHueFamily(createPaint(hex, { pigments: [pigmentCode] }))).toBe(expectedFamily);
   });
 });
 

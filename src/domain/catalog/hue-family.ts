@@ -1,4 +1,5 @@
 import { convertHexToLch, type Lch } from '../color/lab';
+import { isUltramarinePaint } from '../mixing/spectral/undertone';
 import type { Paint } from '../paint';
 
 /** In the order of a maker's color chart: round the wheel from yellow, then earths and neutrals. */
@@ -35,6 +36,8 @@ const HUE_SECTORS: readonly { family: HueFamily; minHue: number }[] = [
 ];
 
 const MAX_NEUTRAL_CHROMA = 10;
+/** A dark umber has little chroma at full strength, yet it is still a brown. */
+const MAX_NEUTRAL_EARTH_CHROMA = 5;
 const MIN_OLIVE_HUE = 90;
 const MAX_OLIVE_LIGHTNESS = 75;
 const MIN_OLIVE_CHROMA = 20;
@@ -49,12 +52,14 @@ function isOlive({ lightness, chroma, hue }: Lch): boolean {
   return hue >= MIN_OLIVE_HUE && lightness < MAX_OLIVE_LIGHTNESS && chroma >= MIN_OLIVE_CHROMA;
 }
 
-function isEarth({ pigments }: ClassifiablePaint, { lightness, chroma, hue }: Lch): boolean {
-  const hasOnlyEarthPigments =
-    pigments.length > 0 && pigments.every((code) => EARTH_PIGMENT_PATTERN.test(code));
+function hasOnlyEarthPigments({ pigments }: ClassifiablePaint): boolean {
+  return pigments.length > 0 && pigments.every((code) => EARTH_PIGMENT_PATTERN.test(code));
+}
+
+function isEarth(paint: ClassifiablePaint, { lightness, chroma, hue }: Lch): boolean {
   const isBrown =
     hue >= MIN_BROWN_HUE && chroma < MAX_BROWN_CHROMA && lightness < MAX_BROWN_LIGHTNESS;
-  return hue < WHEEL_START_HUE && (hasOnlyEarthPigments || isBrown);
+  return hue < WHEEL_START_HUE && (hasOnlyEarthPigments(paint) || isBrown);
 }
 
 /** Classifies by hue angle, except where painters name a color by its lightness or its pigment. */
@@ -62,8 +67,12 @@ export function getHueFamily(paint: ClassifiablePaint): HueFamily {
   const lch = convertHexToLch(paint.hex);
   const { lightness, chroma, hue } = lch;
   const sectorFamily = HUE_SECTORS.find(({ minHue }) => hue >= minHue)?.family ?? 'pink';
+  const maxNeutralChroma = hasOnlyEarthPigments(paint)
+    ? MAX_NEUTRAL_EARTH_CHROMA
+    : MAX_NEUTRAL_CHROMA;
 
-  if (chroma < MAX_NEUTRAL_CHROMA) return 'neutral';
+  if (chroma < maxNeutralChroma) return 'neutral';
+  if (sectorFamily === 'violet' && isUltramarinePaint(paint.pigments)) return 'blue';
   if (sectorFamily === 'yellow' && isOlive(lch)) return 'green';
   if (isEarth(paint, lch)) return 'earth';
   if (sectorFamily === 'red' && lightness >= MIN_PINK_TINT_LIGHTNESS) return 'pink';
