@@ -17,6 +17,11 @@ function clickButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
+/** The hint appears once the grid has mounted every tile. */
+function getGridHint(page: Page) {
+  return page.getByText('Hold and drag to reorder');
+}
+
 async function seedFullPalette(library: Library) {
   const paints = await listPaints(library);
   const paintIds = paints.filter((_, index) => index % 5 === 0).map(({ id }) => id);
@@ -75,7 +80,7 @@ test('palette list and its options', async ({ page }) => {
 test('palette detail', async ({ page }) => {
   const paletteId = await seedBrowser(page, seedStudioPalette);
   await openApp(page, `/palettes/${paletteId}`);
-  await capture(page, 'palette-detail', { allSizes: true });
+  await capture(page, 'palette-detail', { allSizes: true, readyLocator: getGridHint(page) });
   await clickButton(page, /^French Ultramarine, /);
   await capture(page, 'palette-paint-sheet', { allSizes: true });
   await clickButton(page, 'Remove from palette');
@@ -88,8 +93,14 @@ test('palette detail with 60 paints and the longest name', async ({ page }) => {
     return seedFullPalette(library);
   });
   await openApp(page, `/palettes/${paletteId}`);
-  await capture(page, 'palette-detail-full', { allSizes: true });
-  await page.getByText('Hold and drag to reorder').scrollIntoViewIfNeeded();
+  await capture(page, 'palette-detail-full', { allSizes: true, readyLocator: getGridHint(page) });
+});
+
+test('the end of a full palette', async ({ page }) => {
+  await openApp(page, `/palettes/${await seedBrowser(page, seedFullPalette)}`);
+  // The grid grows to its full height only after the last tiles are measured.
+  await page.getByRole('button', { name: /^Grandmother/ }).click({ trial: true });
+  await getGridHint(page).scrollIntoViewIfNeeded();
   await capture(page, 'palette-detail-full-end');
 });
 
