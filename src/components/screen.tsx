@@ -40,7 +40,7 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   // The tap that opens a screen renders only its header and footer. The content follows in a
   // background render, so the navigation starts at once.
-  const content = useDeferredValue(true, false) ? children : null;
+  const showsContent = useDeferredValue(true, false);
   return (
     <View
       className="flex-1 bg-background"
@@ -53,16 +53,16 @@ export function Screen({
     >
       <View className="w-full max-w-content flex-1 self-center">
         <ScreenHeader {...headerProps} />
-        {scrolls ? (
+        {scrolls && showsContent ? (
           <KeyboardAwareScrollView
             bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={SCROLL_CONTENT_STYLE}
           >
-            <View className="grow gap-4 px-5 pb-6">{content}</View>
+            <View className="grow gap-4 px-5 pb-6">{children}</View>
           </KeyboardAwareScrollView>
         ) : (
-          <View className="flex-1">{content}</View>
+          <View className="flex-1">{showsContent && children}</View>
         )}
         {footer ? (
           <KeyboardStickyView offset={{ opened: bottomInset }}>

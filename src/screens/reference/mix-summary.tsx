@@ -41,8 +41,9 @@ export function MixSummary({ targetHex, mix }: MixSummaryProps): ReactElement {
         className="h-10 w-11"
       />
       <View className="min-w-36 flex-1">
-        {mix.paints.map(({ id, name, hex }) => (
-          <View key={id} className="flex-row items-center gap-1.5">
+        {/* Keyed by index, so that a drag updates each row in place. */}
+        {mix.paints.map(({ name, hex }, index) => (
+          <View key={index} className="flex-row items-center gap-1.5">
             <ColorDot hex={hex} />
             <Text variant="captionMedium" className="shrink">
               {name}

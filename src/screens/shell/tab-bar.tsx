@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { LucideIcon } from 'lucide-react-native';
 import Blend from 'lucide-react-native/icons/blend';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ImageIcon from 'lucide-react-native/icons/image';
@@ -21,6 +22,40 @@ export const TABS = [
 /** Five labels share the width, so they scale less than other text, as the platforms' own do. */
 const MAX_LABEL_SCALE = 1.15;
 
+interface TabButtonProps {
+  title: string;
+  icon: LucideIcon;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ title, icon, isSelected, onPress }: TabButtonProps): ReactElement {
+  const tone = isSelected ? 'ink' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      label={title}
+      aria-selected={isSelected}
+      onPress={onPress}
+      className="grow basis-0 items-center gap-0.5 pb-1.5 pt-1.5"
+    >
+      <View
+        className={`rounded-full px-3.5 py-[3px] ${isSelected ? 'bg-sunken' : 'bg-transparent'}`}
+      >
+        <Icon icon={icon} size={22} tone={tone} />
+      </View>
+      <Text
+        variant="micro"
+        tone={tone}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        className="-mx-3 text-center"
+      >
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   function selectTab(index: number): void {
     const route = state.routes[index];
@@ -32,34 +67,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View className="border-t border-border bg-card" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-content flex-row self-center px-1">
-        {TABS.map(({ routeName, title, icon }, index) => {
-          const isSelected = index === state.index;
-          const tone = isSelected ? 'ink' : 'muted';
-          return (
-            <Touchable
-              key={routeName}
-              role="tab"
-              label={title}
-              aria-selected={isSelected}
-              onPress={() => selectTab(index)}
-              className="grow basis-0 items-center gap-0.5 pb-1.5 pt-1.5"
-            >
-              <View
-                className={`rounded-full px-3.5 py-[3px] ${isSelected ? 'bg-sunken' : 'bg-transparent'}`}
-              >
-                <Icon icon={icon} size={22} tone={tone} />
-              </View>
-              <Text
-                variant="micro"
-                tone={tone}
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
-                className="-mx-3 text-center"
-              >
-                {title}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TABS.map(({ routeName, title, icon }, index) => (
+          <TabButton
+            key={routeName}
+            title={title}
+            icon={icon}
+            isSelected={index === state.index}
+            onPress={() => selectTab(index)}
+          />
+        ))}
       </View>
     </View>
   );

@@ -1,31 +1,18 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { Text } from '@/components/text';
 import type { Paint } from '@/domain/paint';
 import type { Palette } from '@/domain/palette';
-import { usePaints } from '@/hooks/use-paints';
 import { useAddPalettePaints } from '@/hooks/use-palettes';
 import { StarterSetList } from '../starter-set-list';
 import { PaintGrid } from './paint-grid';
 import { PaintSheet } from './paint-sheet';
 import { usePaintEdits } from './use-paint-edits';
 
-/**
- * Returns `palette.paints` as objects that keep their identity when they change position, so that
- * a move or a removal does not render the tiles after it again.
- */
-function useStablePaints({ paints }: Palette): Paint[] {
-  const { data: allPaints } = usePaints();
-  return useMemo(() => {
-    const paintsById = new Map(allPaints?.map((paint) => [paint.id, paint]));
-    return paints.map((paint) => paintsById.get(paint.id) ?? paint);
-  }, [allPaints, paints]);
-}
-
 /** The Paints section of Palette detail. */
 export function PalettePaints({ palette }: { palette: Palette }): ReactElement {
-  const paints = useStablePaints(palette);
+  const { paints } = palette;
   const edits = usePaintEdits(palette);
   const addition = useAddPalettePaints();
   const [selectedPaintId, setSelectedPaintId] = useState<string | null>(null);

@@ -16,6 +16,8 @@ import { PaletteOptionsSheet } from '../options/palette-options-sheet';
 import { PaletteCard } from './palette-card';
 import { StarterPalettes } from './starter-palettes';
 
+/** A card has up to 60 washes, so start-up renders few cards beyond the screen. */
+const DRAW_DISTANCE = 100;
 const LIST_CONTENT_STYLE = { paddingHorizontal: 20, paddingTop: 4 };
 
 export function PaletteListScreen(): ReactElement {
@@ -58,6 +60,7 @@ export function PaletteListScreen(): ReactElement {
         {hasPalettes && (
           <FlashList
             data={palettes}
+            drawDistance={DRAW_DISTANCE}
             keyExtractor={(palette) => palette.id}
             contentContainerStyle={LIST_CONTENT_STYLE}
             renderItem={({ item }) => (
