@@ -3,7 +3,6 @@ import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
 import type { Palette } from '@/domain/palette';
 import { useActiveMixIndex } from '@/hooks/use-mix-index';
-import { usePaints } from '@/hooks/use-paints';
 import { useActivePalette } from '@/hooks/use-palettes';
 import { Disclaimer } from '../shared/disclaimer';
 import { QueryFallback } from '../shared/query-fallback';
@@ -34,8 +33,6 @@ function MixEmptyState({ palette }: { palette: Palette | null }): ReactElement {
 
 function MixContent({ palette }: { palette: Palette }): ReactElement {
   const { index, ...status } = useActiveMixIndex();
-  // The editor needs every paint. Loading them now lets it open without a loading state.
-  usePaints();
   return (
     <>
       <TargetPicker />
