@@ -8,7 +8,13 @@ export function createQueryClient(): QueryClient {
   const sharedOptions = { networkMode: 'always', retry: false, gcTime: Infinity } as const;
   return new QueryClient({
     defaultOptions: {
-      queries: { ...sharedOptions, staleTime: Infinity },
+      queries: {
+        ...sharedOptions,
+        staleTime: Infinity,
+        // By default only properties already read are watched. A screen's deferred content reads
+        // the error later, so it would miss an earlier failure and stay in its loading state.
+        notifyOnChangeProps: ['data', 'error'],
+      },
       mutations: sharedOptions,
     },
   });
