@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 import { createPalette } from '@/data/palettes';
-import { seedStudioPalette } from '../../fixtures/create-seeded-services';
 import { seedCatalogPalette } from '../../fixtures/seed-catalog-palette';
 import { DEEP_BLUE_HEX, seedWarmPalette, YELLOW_ID } from '../../fixtures/seed-mixing';
 import {
@@ -18,6 +17,21 @@ const MAGENTA_HEX = '#FF00FF';
 const PINK_PAINT_IDS = [YELLOW_ID, 'ds-opera-pink', 'ds-cobalt-violet', 'ds-quinacridone-lilac'];
 
 const getImproveButton = (page: Page) => page.getByRole('button', { name: /^Improve match/ });
+const selectLargePalette = (page: Page) => page.getByRole('radio', { name: 'Studio' }).click();
+
+/** The active palette's index is built at start-up, so only a switch starts one on demand. */
+async function openPaletteSheet(page: Page) {
+  await seedBrowser(page, async (library) => {
+    await seedWarmPalette(library);
+    await seedCatalogPalette(library, 60);
+  });
+  await openApp(page, '/mix');
+  await page
+    .getByRole('button', { name: /% match, / })
+    .first()
+    .waitFor();
+  await page.getByRole('button', { name: /^Switch palette/ }).click();
+}
 
 test('no palette', async ({ page }) => {
   await openApp(page, '/mix');
@@ -35,19 +49,17 @@ test('too few paints', async ({ page }) => {
 });
 
 test('a large palette while its mixes are prepared', async ({ page }) => {
-  await seedBrowser(page, (library) => seedCatalogPalette(library, 60));
-  await openApp(page, '/mixing-book');
+  await openPaletteSheet(page);
   await stallTaskAtProgress(page, 30);
-  await openTab(page, 'Mix');
+  await selectLargePalette(page);
   await page.getByRole('progressbar').waitFor();
   await capture(page, 'mix-progress');
 });
 
 test('mixes that could not be prepared', async ({ page }) => {
-  await seedBrowser(page, seedStudioPalette);
-  await openApp(page, '/mixing-book');
+  await openPaletteSheet(page);
   await failAllocations(page);
-  await openTab(page, 'Mix');
+  await selectLargePalette(page);
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await capture(page, 'mix-search-error');
 });
@@ -73,14 +85,9 @@ test('Improve match without a result', async ({ page }) => {
 });
 
 test('the Mixing Book while it loads', async ({ page }) => {
-  await seedBrowser(page, async (library) => {
-    await seedStudioPalette(library);
-    await seedWarmPalette(library);
-  });
-  await openApp(page, '/mix');
-  await page.getByRole('button', { name: /^Switch palette/ }).click();
+  await openPaletteSheet(page);
   await stallStorage(page);
-  await page.getByRole('radio', { name: 'Warm' }).click();
+  await selectLargePalette(page);
   await page.getByRole('button', { name: 'Close' }).click();
   await openTab(page, 'Mixing Book');
   await page.getByText('Opening your recipes…').waitFor();

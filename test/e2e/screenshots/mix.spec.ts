@@ -23,6 +23,11 @@ const getFirstCard = (page: Page) => page.getByRole('button', { name: /% match, 
 const click = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name }).first().click();
 
+async function closeSheet(page: Page) {
+  await click(page, 'Close');
+  await page.getByRole('button', { name: 'Close' }).waitFor({ state: 'detached' });
+}
+
 test('suggestions and the editor', async ({ page }) => {
   await seedBrowser(page, async (library) => {
     await seedStudioPalette(library);
@@ -36,7 +41,7 @@ test('suggestions and the editor', async ({ page }) => {
   await page.reload();
   await click(page, /^Switch palette/);
   await capture(page, 'mix-palette-sheet');
-  await click(page, 'Close');
+  await closeSheet(page);
 
   await getFirstCard(page).click();
   await click(page, 'Less water');
@@ -70,7 +75,7 @@ test('a difficult target', async ({ page }) => {
   await click(page, 'Improve match');
   await page.getByRole('button', { name: ADD_BUTTON_NAME }).first().waitFor();
   await capture(page, 'mix-improve-match', { allSizes: true });
-  await click(page, 'Close');
+  await closeSheet(page);
 
   await getFirstCard(page).click();
   await page.getByRole('button', { name: ADD_BUTTON_NAME }).last().scrollIntoViewIfNeeded();
