@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -18,9 +18,7 @@ const TRACK_END = { x: 0.94, y: 0 };
 const TRACK_STYLE = { height: 32, borderRadius: 16 };
 const THUMB_STYLE = { position: 'absolute', top: '50%', pointerEvents: 'none' } as const;
 
-const StepButton = memo(IconButton);
-
-const EndCaptions = memo(function EndCaptions(props: { min: string; max: string }): ReactElement {
+function EndCaptions(props: { min: string; max: string }): ReactElement {
   return (
     <View aria-hidden className="flex-row justify-between gap-4">
       <Text variant="caption" tone="muted" className="shrink">
@@ -31,7 +29,7 @@ const EndCaptions = memo(function EndCaptions(props: { min: string; max: string 
       </Text>
     </View>
   );
-});
+}
 
 interface StepSliderProps {
   label: string;
@@ -80,7 +78,7 @@ export function StepSlider({
         </Text>
       </View>
       <View className="-mx-3 flex-row items-center">
-        <StepButton
+        <IconButton
           icon={Minus}
           label={decrementLabel}
           disabled={value <= range.min}
@@ -111,7 +109,7 @@ export function StepSlider({
             </Animated.View>
           </View>
         </GestureDetector>
-        <StepButton
+        <IconButton
           icon={Plus}
           label={incrementLabel}
           disabled={value >= range.max}

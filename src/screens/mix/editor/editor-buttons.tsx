@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import type { MixSetting } from '@/domain/advice/measures';
@@ -7,19 +7,16 @@ import { getRecipeFormHref, type MixRouteParams } from '../../routes';
 import type { EditedPair } from './edited-pair';
 import { useMixSetting, useSettingActions } from './setting-context';
 
-const MemoizedButton = memo(Button);
-
 export function ResetButton({ best }: { best: MixSetting }): ReactElement {
   const { ratioA, water } = useMixSetting();
   const { setSetting } = useSettingActions();
-  const resetSetting = useCallback(() => setSetting(best), [best, setSetting]);
   return (
-    <MemoizedButton
+    <Button
       size="small"
       variant="secondary"
       title="Reset to best"
       disabled={ratioA === best.ratioA && water === best.water}
-      onPress={resetSetting}
+      onPress={() => setSetting(best)}
       className="max-w-40"
     />
   );
