@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
-/** Large titles are already legible, and a full 200% would leave little room for the content. */
+/** The header does not scroll, so a full 200% would leave little room for the content. */
 const MAX_TITLE_SCALE = 1.3;
 
 export interface ScreenHeaderProps {
@@ -39,7 +39,7 @@ export function ScreenHeader({
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" tone="muted" tabular>
+          <Text variant="caption" tone="muted" tabular maxFontSizeMultiplier={MAX_TITLE_SCALE}>
             {subtitle}
           </Text>
         )}

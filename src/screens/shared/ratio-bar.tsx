@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-const SEGMENT_CLASSES = 'h-[5px] rounded-full';
+/** The outline keeps a dark paint visible on a charcoal card. */
+const SEGMENT_CLASSES = 'h-[5px] rounded-full border-[0.5px] border-white/30';
 
 interface RatioBarProps {
   paintAHex: string;

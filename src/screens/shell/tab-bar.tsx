@@ -37,19 +37,14 @@ function TabButton({ title, icon, isSelected, onPress }: TabButtonProps): ReactE
       label={title}
       aria-selected={isSelected}
       onPress={onPress}
-      className="grow basis-0 items-center gap-0.5 pb-1.5 pt-1.5"
+      className="min-w-[52px] grow items-center gap-0.5 pb-1.5 pt-1.5"
     >
       <View
         className={`rounded-full px-3.5 py-[3px] ${isSelected ? 'bg-sunken' : 'bg-transparent'}`}
       >
         <Icon icon={icon} size={22} tone={tone} />
       </View>
-      <Text
-        variant="micro"
-        tone={tone}
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
-        className="-mx-3 text-center"
-      >
+      <Text variant="micro" tone={tone} maxFontSizeMultiplier={MAX_LABEL_SCALE} numberOfLines={1}>
         {title}
       </Text>
     </Touchable>

@@ -76,6 +76,7 @@ test('a difficult target', async ({ page }) => {
   await page.getByRole('button', { name: ADD_BUTTON_NAME }).first().waitFor();
   await capture(page, 'mix-improve-match', { allSizes: true });
   await closeSheet(page);
+  await page.getByRole('button', { name: ADD_BUTTON_NAME }).first().waitFor({ state: 'detached' });
 
   await getFirstCard(page).click();
   await page.getByRole('button', { name: ADD_BUTTON_NAME }).last().scrollIntoViewIfNeeded();

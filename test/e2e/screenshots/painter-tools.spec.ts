@@ -111,7 +111,7 @@ test('chart and range with too few paints', async ({ page }) => {
 
 test('chart while it is painted', async ({ page }) => {
   await openPalette(page, (library) => seedCatalogPalette(library, 60));
-  await stallTaskAtProgress(page, 5);
+  await stallTaskAtProgress(page, 0);
   await selectSegment(page, 'Mixing chart');
   await page.getByRole('progressbar').waitFor();
   await capture(page, 'chart-loading');
