@@ -14,22 +14,15 @@ const MIN_STRIP_CELL_COUNT = 6;
 const MAX_STRIP_CELL_COUNT = 12;
 const ACCESSIBILITY_ACTIONS = [{ name: 'options', label: 'Rename, duplicate or delete' }];
 
-/** Shows every paint, in rows of equal length like the pans of a paint box. */
-function PaletteStrips({ hexes }: { hexes: string[] }): ReactElement {
-  const rowCount = Math.ceil(hexes.length / MAX_STRIP_CELL_COUNT);
-  const cellCount = Math.max(MIN_STRIP_CELL_COUNT, Math.ceil(hexes.length / rowCount));
-  return (
-    <View className="rounded-swatch bg-paper">
-      {Array.from({ length: rowCount }, (_, rowIndex) => (
-        <SwatchStrip
-          key={rowIndex}
-          hexes={hexes.slice(rowIndex * cellCount, (rowIndex + 1) * cellCount)}
-          cellCount={cellCount}
-          className={`${rowCount === 1 ? 'h-[52px]' : 'h-9'} ${rowIndex > 0 ? '-mt-1.5' : ''}`}
-        />
-      ))}
-    </View>
+/** Each wash costs two images at start-up, so a large palette is shown by evenly spaced paints. */
+function PaletteStrip({ paints }: Pick<Palette, 'paints'>): ReactElement {
+  const washCount = Math.min(paints.length, MAX_STRIP_CELL_COUNT);
+  const hexes = Array.from(
+    { length: washCount },
+    (_, index) => paints[Math.floor((index * paints.length) / washCount)].hex,
   );
+  const cellCount = Math.max(MIN_STRIP_CELL_COUNT, washCount);
+  return <SwatchStrip hexes={hexes} cellCount={cellCount} className="h-[52px]" />;
 }
 
 interface PaletteCardProps {
@@ -64,7 +57,7 @@ export function PaletteCard({ palette, onOpen, onShowOptions }: PaletteCardProps
             {describePaints(paints)}
           </Text>
         </View>
-        {paints.length > 0 && <PaletteStrips hexes={paints.map((paint) => paint.hex)} />}
+        {paints.length > 0 && <PaletteStrip paints={paints} />}
       </TouchableCard>
       <IconButton
         icon={Ellipsis}

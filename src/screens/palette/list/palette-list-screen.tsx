@@ -16,7 +16,7 @@ import { PaletteOptionsSheet } from '../options/palette-options-sheet';
 import { PaletteCard } from './palette-card';
 import { StarterPalettes } from './starter-palettes';
 
-/** A card has up to 60 washes, so start-up renders few cards beyond the screen. */
+/** This list is the first screen, so start-up renders few cards beyond it. */
 const DRAW_DISTANCE = 100;
 const LIST_CONTENT_STYLE = { paddingHorizontal: 20, paddingTop: 4 };
 
