@@ -22,6 +22,8 @@ export default defineConfig({
   outputDir: 'build/playwright',
   reporter: 'list',
   fullyParallel: true,
+  // Touch flows depend on timing, which a busy runner upsets. A retried pass is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 240_000,
   expect: { timeout: 30_000 },
   projects: [
