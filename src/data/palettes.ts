@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 
 import { MAX_PALETTE_NAME_LENGTH, paletteNameSchema, type Palette } from '@/domain/palette';
-import { createNotFoundError, parseInput, RuleError } from '@/domain/rule-error';
+import { createNotFoundError, parseInput } from '@/domain/rule-error';
 import { createNameKey, createUniqueName } from '@/domain/text';
 
+import { assertUniqueName } from './assert-unique-name';
 import { getTimestamp, runTransaction, type Library } from './library';
 import { convertRowToPaint } from './paint-rows';
 import { addPalettePaints, listPalettePaintIds } from './palette-paints';
@@ -43,26 +44,13 @@ export function listPalettes(library: Library): Promise<Palette[]> {
 
 /** Returns the name columns for palette `id`, after checking that no other palette has the name. */
 async function validateName(
-  { db }: Library,
+  library: Library,
   id: string,
   typedName: string,
 ): Promise<{ name: string; nameKey: string }> {
   const name = parseInput(paletteNameSchema, typedName);
-  const nameKey = createNameKey(name);
-  const duplicate = await db
-    .selectFrom('palettes')
-    .select('name')
-    .where('nameKey', '=', nameKey)
-    .where('id', '!=', id)
-    .executeTakeFirst();
-  if (duplicate) {
-    throw new RuleError(
-      'duplicate-name',
-      `A palette with nameKey "${nameKey}" exists`,
-      `You already have a palette called “${duplicate.name}”`,
-    );
-  }
-  return { name, nameKey };
+  await assertUniqueName(library, 'palettes', { id, name });
+  return { name, nameKey: createNameKey(name) };
 }
 
 /** If no palette is active, activates the one that was changed last. */

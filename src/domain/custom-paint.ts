@@ -1,11 +1,25 @@
 import { z } from 'zod';
 
-import { paintSchema } from './paint';
+import { paintSchema, type Paint } from './paint';
 import { parsePigmentCodes } from './pigment-codes';
 import { createNameSchema, truncateText } from './text';
 
 export const MAX_PAINT_NAME_LENGTH = 60;
 const MAX_PIGMENT_COUNT = 8;
+
+export const CUSTOM_PAINT_DEFAULTS: Omit<Paint, 'id' | 'name' | 'hex' | 'transparency'> = {
+  brand: null,
+  aliases: [],
+  collection: null,
+  colorSource: 'user',
+  pigments: [],
+  staining: 'medium',
+  granulating: false,
+  specialType: 'none',
+  lightfast: null,
+  note: '',
+  isCustom: true,
+};
 
 /** The fields that the painter sets. An omitted optional field keeps its stored or default value. */
 export const customPaintInputSchema = z.object({

@@ -1,4 +1,5 @@
 import { evaluateMix, type TargetedMix } from './advice/advise-on-mix';
+import { CUSTOM_PAINT_DEFAULTS } from './custom-paint';
 import type { MixingModel } from './mixing/mixing-model';
 import type { Paint } from './paint';
 import type { Recipe, RecipeFormValues, RecipeInput } from './recipe';
@@ -35,24 +36,7 @@ export function createMixSnapshot(
 
 /** A snapshot holds a name and a color only, so the other properties take neutral values. */
 function createRemovedPaint(id: string, name: string, hex: string): ResolvedPaint {
-  return {
-    id,
-    name,
-    hex,
-    isRemoved: true,
-    brand: null,
-    aliases: [],
-    collection: null,
-    colorSource: 'user',
-    pigments: [],
-    transparency: 'transparent',
-    staining: 'medium',
-    granulating: false,
-    specialType: 'none',
-    lightfast: null,
-    note: '',
-    isCustom: true,
-  };
+  return { ...CUSTOM_PAINT_DEFAULTS, id, name, hex, transparency: 'transparent', isRemoved: true };
 }
 
 /** Returns the paint with `id` from `paints`, else from `recipe`'s snapshot, else null. */
