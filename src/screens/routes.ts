@@ -2,7 +2,7 @@ import { router, type Href } from 'expo-router';
 
 /** Screens without parameters. To reach another tab's first screen, use useOpenTab. */
 export const ROUTES = {
-  palettes: '/palettes',
+  palettes: '/',
   reference: '/reference',
   mixingBook: '/mixing-book',
   photos: '/photos',

@@ -93,7 +93,7 @@ test('Back from the saved palette leads to the palette list', async () => {
 
   await press('Back');
 
-  expect(screen).toHavePathname('/palettes');
+  expect(screen).toHavePathname('/');
 });
 
 test('refuses a palette name that is taken', async () => {

@@ -40,7 +40,7 @@ test('samples without a palette say how to get mixes', async () => {
 
   await press('Go to Palette');
 
-  expect(screen).toHavePathname('/palettes');
+  expect(screen).toHavePathname('/');
 });
 
 test('dragging a marker moves its sample', async () => {

@@ -79,6 +79,6 @@ describe('views', () => {
     await press('My paints', 'radio');
     await press('Go to Palette');
 
-    expect(screen).toHavePathname('/palettes');
+    expect(screen).toHavePathname('/');
   });
 });

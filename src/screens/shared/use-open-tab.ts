@@ -3,7 +3,7 @@ import { CommonActions } from 'expo-router/react-navigation';
 import { useCallback } from 'react';
 
 const FIRST_SCREEN_BY_TAB = {
-  palette: 'palettes/index',
+  palette: 'index',
   mix: 'mix',
   reference: 'reference',
   book: 'mixing-book',

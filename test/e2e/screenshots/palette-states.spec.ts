@@ -5,7 +5,7 @@ import { openApp, seedBrowser } from '../support/open-app';
 import { test } from '../support/test';
 
 for (const [name, url] of [
-  ['palette-list-error', '/palettes'],
+  ['palette-list-error', '/'],
   ['palette-detail-error', '/palettes/any'],
   ['catalog-error', '/catalog'],
   ['paint-detail-error', '/(tabs)/(catalog)/paints/ds-viridian'],

@@ -1,7 +1,0 @@
-import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
-import { ROUTES } from '../routes';
-
-export function StartScreen(): ReactElement {
-  return <Redirect href={ROUTES.palettes} />;
-}
