@@ -5,7 +5,7 @@ import { computeDeltaE2000 } from '@/domain/color/delta-e-2000';
 import { convertHexToLab, convertLinearRgbToLab } from '@/domain/color/lab';
 import { convertByteToLinear } from '@/domain/color/srgb';
 import { hexArbitrary } from '../../../test/fixtures/arbitraries';
-import { computeWashLayerColors } from './texture-compensation';
+import { computeWashLayerColors, selectGrainLevel } from './texture-compensation';
 import { compileWashShader, createWashUniforms } from './wash-shader';
 
 const EDGE_WIDTH = 14;
@@ -16,6 +16,10 @@ const EXTREME_HEXES = [
   ['#0000FF'],
   ['#F8F6F0'],
   ['#808080'],
+  // The darkest colors of the light and full grain levels.
+  ['#060606'],
+  ['#C80000'],
+  ['#2C2C2C'],
 ];
 
 function drawAndMeasureDeltaE(hex, { width, height }, draw) {
@@ -42,7 +46,7 @@ function expectMeanColorKept(measureDeltaE) {
     fc.property(hexArbitrary, (hex) => {
       expect(measureDeltaE(hex)).toBeLessThan(1);
     }),
-    { numRuns: 14, examples: EXTREME_HEXES },
+    { numRuns: 17, examples: EXTREME_HEXES },
   );
 }
 
@@ -65,6 +69,18 @@ test.each([[[]], [['granulating', 'pearlescent']]])(
   },
 );
 
+function loadTexture(name) {
+  const bytes = readFileSync(`assets/textures/${name}.png`);
+  return Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes));
+}
+
+function drawTexture(canvas, texture, { width, height }, opacity = 1) {
+  const paint = Skia.Paint();
+  paint.setAlphaf(opacity);
+  const sourceRect = Skia.XYWHRect(0, 0, texture.width(), texture.height());
+  canvas.drawImageRect(texture, sourceRect, Skia.XYWHRect(0, 0, width, height), paint);
+}
+
 test.each(
   ['square-fine', 'square-coarse', 'half-fine', 'half-coarse', 'wide-fine', 'wide-coarse'].flatMap(
     (name) => [
@@ -75,36 +91,17 @@ test.each(
 )(
   'the small %s wash (sheen: %s) has a mean within ΔE2000 1 of its hex',
   (textureName, hasSheen) => {
-    const [grain, sheen, outline] = [`${textureName}-grain`, 'sheen', `${textureName}-outline`].map(
-      (name) =>
-        Skia.Image.MakeImageFromEncoded(
-          Skia.Data.fromBytes(readFileSync(`assets/textures/${name}.png`)),
-        ),
-    );
-    const size = { width: outline.width(), height: outline.height() };
-    expectMeanColorKept((hex) =>
-      drawAndMeasureDeltaE(hex, size, (canvas) => {
-        const { underlayHexes, grainOpacity, sheenOpacity } = computeWashLayerColors({
-          hexes: [hex],
-          effects: hasSheen ? ['iridescent'] : [],
-        });
+    expectMeanColorKept((hex) => {
+      const grainLevel = selectGrainLevel(hex);
+      const texture = loadTexture(`${textureName}-${grainLevel}`);
+      const size = { width: texture.width(), height: texture.height() };
+      const wash = { hexes: [hex], effects: hasSheen ? ['iridescent'] : [] };
+      const { underlayHexes, sheenOpacity } = computeWashLayerColors(wash, grainLevel);
+      return drawAndMeasureDeltaE(hex, size, (canvas) => {
         canvas.drawColor(Skia.Color(underlayHexes[0]));
-        for (const [image, opacity] of [
-          [grain, grainOpacity],
-          [sheen, sheenOpacity],
-          [outline, 1],
-        ]) {
-          const paint = Skia.Paint();
-          paint.setAlphaf(opacity);
-          const sourceRect = Skia.XYWHRect(0, 0, image.width(), image.height());
-          canvas.drawImageRect(
-            image,
-            sourceRect,
-            Skia.XYWHRect(0, 0, size.width, size.height),
-            paint,
-          );
-        }
-      }),
-    );
+        drawTexture(canvas, loadTexture('sheen'), size, sheenOpacity);
+        drawTexture(canvas, texture, size);
+      });
+    });
   },
 );

@@ -1,25 +1,32 @@
 import { convertHexToRgb, convertRgbToHex } from '@/domain/color/srgb';
 import { hasSheen, type Wash } from './wash';
 
-/** Mean alpha, inside the wash, of the white grain texture. */
+/** Mean alpha, inside the wash, of a texture's white grain at the full level. */
 export const GRAIN_MEAN_ALPHA = 0.11;
-/** Mean alpha, inside the wash, of the black grain in the outline texture. */
+/** Mean alpha, inside the wash, of a texture's black grain. */
 export const SHADE_MEAN_ALPHA = 0.008;
 /** Mean alpha of the white sheen texture. */
 const SHEEN_MEAN_ALPHA = 0.076;
 /** An even wash is an answer to compare, so its sheen is fainter than a paint's. */
 const EVEN_WASH_SHEEN_OPACITY = 0.2;
 
-/** The grain is at full opacity once every channel reaches this value. */
-const FULL_GRAIN_MIN_BYTE = 80;
-/** In a bright saturated color, lifting the darkest channel by this much grain is not visible. */
-const SATURATED_GRAIN_OPACITY = 0.25;
+/** The opacity of the white grain in each level's textures. */
+export const GRAIN_OPACITIES = { none: 0, light: 0.2, full: 0.85 };
+/** From these values of the darkest channel, a darker underlay cancels the level's grain. */
+const LIGHT_GRAIN_MIN_BYTE = 6;
+const FULL_GRAIN_MIN_BYTE = 44;
+/** Beside a channel this bright, the light grain's lift of the darkest one is not visible. */
+const BRIGHT_CHANNEL_MIN_BYTE = 200;
+
+export type GrainLevel = keyof typeof GRAIN_OPACITIES;
 
 /** White grain can only lighten, so a color with a channel near 0 leaves room for little of it. */
-function computeGrainOpacity(hex: string): number {
+export function selectGrainLevel(hex: string): GrainLevel {
   const rgb = convertHexToRgb(hex);
-  const saturatedOpacity = (SATURATED_GRAIN_OPACITY * Math.max(...rgb)) / 255;
-  return Math.min(1, Math.max(Math.min(...rgb) / FULL_GRAIN_MIN_BYTE, saturatedOpacity));
+  const minByte = Math.min(...rgb);
+  if (minByte >= FULL_GRAIN_MIN_BYTE) return 'full';
+  const isBright = Math.max(...rgb) >= BRIGHT_CHANNEL_MIN_BYTE;
+  return isBright || minByte >= LIGHT_GRAIN_MIN_BYTE ? 'light' : 'none';
 }
 
 function computeUnderlayHex(hex: string, whiteAlpha: number): string {
@@ -31,17 +38,18 @@ function computeUnderlayHex(hex: string, whiteAlpha: number): string {
 
 interface WashLayerColors {
   underlayHexes: string[];
-  grainOpacity: number;
   sheenOpacity: number;
 }
 
-/** Returns the textures' opacities, and the colors to put under them so that the mean is `hexes`. */
-export function computeWashLayerColors({ hexes, effects = [] }: Wash): WashLayerColors {
-  const grainOpacity = computeGrainOpacity(hexes[0]);
+/** Returns the sheen's opacity, and the colors to put under the textures so that the mean is `hexes`. */
+export function computeWashLayerColors(
+  { hexes, effects = [] }: Wash,
+  grainLevel: GrainLevel,
+): WashLayerColors {
+  const grainOpacity = GRAIN_OPACITIES[grainLevel];
   const fullSheenOpacity = hexes.length === 1 ? grainOpacity * EVEN_WASH_SHEEN_OPACITY : 1;
   const sheenOpacity = hasSheen(effects) ? fullSheenOpacity : 0;
   const whiteAlpha =
     1 - (1 - grainOpacity * GRAIN_MEAN_ALPHA) * (1 - sheenOpacity * SHEEN_MEAN_ALPHA);
-  const underlayHexes = hexes.map((hex) => computeUnderlayHex(hex, whiteAlpha));
-  return { underlayHexes, grainOpacity, sheenOpacity };
+  return { underlayHexes: hexes.map((hex) => computeUnderlayHex(hex, whiteAlpha)), sheenOpacity };
 }

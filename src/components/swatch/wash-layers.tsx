@@ -1,7 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { computeWashLayerColors } from './texture-compensation';
+import { StyleSheet, View } from 'react-native';
+import { Texture } from './texture';
+import { computeWashLayerColors, selectGrainLevel } from './texture-compensation';
 import type { Wash } from './wash';
 import { SHEEN_TEXTURE, WASH_TEXTURES } from './wash-textures';
 
@@ -9,40 +10,25 @@ const GRADIENT_START = { x: 0.08, y: 0.4 };
 const GRADIENT_END = { x: 1, y: 0.6 };
 
 const styles = StyleSheet.create({
-  // Inset, so that rounding to pixels never shows the color beyond the outline texture.
+  // Inset, so that rounding to pixels never shows the color beyond the texture.
   underlay: { position: 'absolute', top: 1, right: 1, bottom: 1, left: 1 },
   halfUnderlay: { position: 'absolute', top: 1, right: 1, bottom: 1, left: 0 },
-  texture: { position: 'absolute', width: '100%', height: '100%' },
 });
 
-interface TextureProps {
-  source: number;
-  opacity: number;
-  variation: number;
-}
-
-function Texture({ source, opacity, variation }: TextureProps): ReactElement {
-  const transform = [{ scaleX: variation & 2 ? -1 : 1 }, { scaleY: variation & 1 ? -1 : 1 }];
-  return (
-    <Image
-      source={source}
-      resizeMode="stretch"
-      fadeDuration={0}
-      style={[styles.texture, { opacity, transform }]}
-    />
-  );
-}
+const MIRROR_STYLES = [
+  undefined,
+  { transform: [{ scaleY: -1 }] },
+  { transform: [{ scaleX: -1 }] },
+  { transform: [{ scale: -1 }] },
+];
 
 interface WashLayersProps extends Wash {
   shape: keyof typeof WASH_TEXTURES;
-  /** Any integer. It mirrors the textures, so that neighboring swatches differ. */
+  /** Any integer from 0. It mirrors the texture, so that neighboring swatches differ. */
   variation?: number;
 }
 
-/**
- * Fills its parent with a wash made of cheap views: the color, a white grain over it, and an
- * outline that is opaque paper outside the brushed edge.
- */
+/** Fills its parent with a wash made of cheap views: the color under a texture. */
 export function WashLayers({
   hexes,
   effects = [],
@@ -50,7 +36,8 @@ export function WashLayers({
   variation = 0,
 }: WashLayersProps): ReactElement {
   const textures = WASH_TEXTURES[shape][effects.includes('granulating') ? 'coarse' : 'fine'];
-  const { underlayHexes, grainOpacity, sheenOpacity } = computeWashLayerColors({ hexes, effects });
+  const grainLevel = selectGrainLevel(hexes[0]);
+  const { underlayHexes, sheenOpacity } = computeWashLayerColors({ hexes, effects }, grainLevel);
   const [firstHex, secondHex, ...otherHexes] = underlayHexes;
   const underlayStyle = shape === 'half' ? styles.halfUnderlay : styles.underlay;
 
@@ -66,11 +53,11 @@ export function WashLayers({
           style={underlayStyle}
         />
       )}
-      <Texture source={textures.grain} opacity={grainOpacity} variation={variation} />
-      {sheenOpacity > 0 && (
-        <Texture source={SHEEN_TEXTURE} opacity={sheenOpacity} variation={variation} />
-      )}
-      <Texture source={textures.outline} opacity={1} variation={variation} />
+      {sheenOpacity > 0 && <Texture source={SHEEN_TEXTURE} style={{ opacity: sheenOpacity }} />}
+      <Texture
+        source={textures[grainLevel]}
+        style={MIRROR_STYLES[variation % MIRROR_STYLES.length]}
+      />
     </>
   );
 }

@@ -15,12 +15,6 @@ import { formatPaintCount } from '../shared/format-paint-count';
 
 const STRIP_CELL_COUNT = 4;
 
-/** Returns up to `STRIP_CELL_COUNT` colors, evenly spread through the palette. */
-function sampleHexes({ paints }: Palette): string[] {
-  const stride = Math.max(1, Math.floor(paints.length / STRIP_CELL_COUNT));
-  return paints.filter((_, index) => index % stride === 0).map(({ hex }) => hex);
-}
-
 export function PaletteSwitcher({ activePalette }: { activePalette: Palette }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const palettes = usePalettes().data ?? [];
@@ -56,7 +50,7 @@ export function PaletteSwitcher({ activePalette }: { activePalette: Palette }): 
               checked={palette.isActive}
               leading={
                 <SwatchStrip
-                  hexes={sampleHexes(palette)}
+                  hexes={palette.paints.map(({ hex }) => hex)}
                   cellCount={STRIP_CELL_COUNT}
                   className="h-9 w-24"
                 />

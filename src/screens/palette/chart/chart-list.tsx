@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { TouchableCard } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { SwatchStrip } from '@/components/swatch/swatch-strip';
+import { WashSwatch } from '@/components/swatch/wash-swatch';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { describeColor } from '@/domain/color/describe-color';
@@ -73,7 +73,10 @@ function PairRow({ item, onPress }: { item: PairItem; onPress: () => void }): Re
       onPress={onPress}
       className="mb-2 flex-row items-center gap-3 pl-[9px] pr-[13px]"
     >
-      <SwatchStrip hexes={[item.strongHex, item.paleHex]} className="h-11 w-20" />
+      <View className="flex-row gap-0.5">
+        <WashSwatch hexes={[item.strongHex]} className="h-11 w-10" />
+        <WashSwatch hexes={[item.paleHex]} className="h-11 w-10" />
+      </View>
       <View className="flex-1">
         <Text variant="label">{`+ ${paintB.name}`}</Text>
         <Text variant="caption" tone="muted">

@@ -11,19 +11,7 @@ import type { Palette } from '@/domain/palette';
 import { describePaintCount, describePaints } from '../describe-paints';
 
 const MIN_STRIP_CELL_COUNT = 6;
-const MAX_STRIP_CELL_COUNT = 12;
 const ACCESSIBILITY_ACTIONS = [{ name: 'options', label: 'Rename, duplicate or delete' }];
-
-/** Each wash costs two images at start-up, so a large palette is shown by evenly spaced paints. */
-function PaletteStrip({ paints }: Pick<Palette, 'paints'>): ReactElement {
-  const washCount = Math.min(paints.length, MAX_STRIP_CELL_COUNT);
-  const hexes = Array.from(
-    { length: washCount },
-    (_, index) => paints[Math.floor((index * paints.length) / washCount)].hex,
-  );
-  const cellCount = Math.max(MIN_STRIP_CELL_COUNT, washCount);
-  return <SwatchStrip hexes={hexes} cellCount={cellCount} className="h-[52px]" />;
-}
 
 interface PaletteCardProps {
   palette: Palette;
@@ -57,7 +45,13 @@ export function PaletteCard({ palette, onOpen, onShowOptions }: PaletteCardProps
             {describePaints(paints)}
           </Text>
         </View>
-        {paints.length > 0 && <PaletteStrip paints={paints} />}
+        {paints.length > 0 && (
+          <SwatchStrip
+            hexes={paints.map(({ hex }) => hex)}
+            cellCount={Math.max(MIN_STRIP_CELL_COUNT, paints.length)}
+            className="h-[52px]"
+          />
+        )}
       </TouchableCard>
       <IconButton
         icon={Ellipsis}
