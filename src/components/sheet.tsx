@@ -71,12 +71,13 @@ interface SheetProps extends SheetPanelProps {
  * A bottom sheet. iOS cannot present a modal while another is closing, so a flow with several
  * steps (menu, then rename or confirm) uses one Sheet and changes its title and children.
  */
-export function Sheet(props: SheetProps): ReactElement {
+export function Sheet(props: SheetProps): ReactElement | null {
   const colorScheme = useThemeColorScheme();
   const insets = useSafeAreaInsets();
   // The caller's state is usually cleared on close; the sheet fades out with its last content.
-  const [lastVisibleProps, setLastVisibleProps] = useState(props);
+  const [lastVisibleProps, setLastVisibleProps] = useState<SheetProps | null>(null);
   if (props.visible && props !== lastVisibleProps) setLastVisibleProps(props);
+  if (!lastVisibleProps) return null;
 
   return (
     <Modal

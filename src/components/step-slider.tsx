@@ -7,8 +7,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import type { StepRange } from '@/domain/mixing/mix-settings';
 import { createAdjustableProps } from './adjustable-props';
+import { createThumbStyle } from './create-thumb-style';
 import { IconButton } from './icon-button';
-import { SliderThumb } from './slider-thumb';
 import { Text } from './text';
 import { useMeasuredSize } from './use-measured-size';
 import { THUMB_SIZE, useStepGesture } from './use-step-gesture';
@@ -16,7 +16,7 @@ import { THUMB_SIZE, useStepGesture } from './use-step-gesture';
 const TRACK_START = { x: 0.06, y: 0 };
 const TRACK_END = { x: 0.94, y: 0 };
 const TRACK_STYLE = { height: 32, borderRadius: 16 };
-const THUMB_STYLE = { position: 'absolute', top: '50%', pointerEvents: 'none' } as const;
+const THUMB_STYLE = { ...createThumbStyle(THUMB_SIZE), top: '50%' } as const;
 
 function EndCaptions(props: { min: string; max: string }): ReactElement {
   return (
@@ -104,9 +104,13 @@ export function StepSlider({
               end={TRACK_END}
               style={TRACK_STYLE}
             />
-            <Animated.View style={[THUMB_STYLE, thumbStyle]}>
-              {size && <SliderThumb hex={thumbHex} size={THUMB_SIZE} />}
-            </Animated.View>
+            <Animated.View
+              style={[
+                THUMB_STYLE,
+                { backgroundColor: thumbHex, opacity: size ? 1 : 0 },
+                thumbStyle,
+              ]}
+            />
           </View>
         </GestureDetector>
         <IconButton

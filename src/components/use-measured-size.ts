@@ -1,10 +1,6 @@
 import { useCallback, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-
-interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/domain/photo/raster';
 
 /** Returns a view's size, null before its first layout, and the `onLayout` handler to give it. */
 export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => void] {

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { startTransition, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import {
@@ -45,13 +45,15 @@ export function useStepGesture({
   /** Follows the finger between steps during a drag. */
   const thumbValue = useSharedValue(value);
   const isDragging = useSharedValue(false);
+  /** Unlike `isDragging`, it stays true until the drag's last value has rendered. */
+  const [isValueFromDrag, setIsValueFromDrag] = useState(false);
   const valueRef = useRef(value);
   const pointsPerUnit = Math.max(1, trackWidth - THUMB_SIZE) / (range.max - range.min);
 
   useLayoutEffect(() => {
     valueRef.current = value;
-    if (!isDragging.get()) thumbValue.set(value);
-  }, [isDragging, thumbValue, value]);
+    if (!isValueFromDrag && !isDragging.get()) thumbValue.set(value);
+  }, [isDragging, isValueFromDrag, thumbValue, value]);
 
   const reportValue = useCallback(
     (nextValue: number) => {
@@ -62,13 +64,21 @@ export function useStepGesture({
   );
 
   const gesture = useMemo(() => {
+    // A transition yields to input, and skips the steps that it has no time to render.
+    const reportDraggedValue = (nextValue: number): void =>
+      startTransition(() => {
+        setIsValueFromDrag(true);
+        reportValue(nextValue);
+      });
+    const reportDragEnd = (): void => startTransition(() => setIsValueFromDrag(false));
     const moveToTouch = ({ x }: { x: number }): void => {
       'worklet';
       const touchValue = range.min + (x - THUMB_SIZE / 2) / pointsPerUnit;
       const previousStep = snapToStep(thumbValue.get(), range);
       const nextStep = snapToStep(touchValue, range);
       thumbValue.set(isDragging.get() ? clamp(touchValue, range.min, range.max) : nextStep);
-      if (nextStep !== previousStep) scheduleOnRN(reportValue, nextStep);
+      if (nextStep === previousStep) return;
+      scheduleOnRN(isDragging.get() ? reportDraggedValue : reportValue, nextStep);
     };
     const pan = Gesture.Pan()
       .activeOffsetX([-ACTIVATION_OFFSET_X, ACTIVATION_OFFSET_X])
@@ -78,6 +88,7 @@ export function useStepGesture({
       .onEnd(() => {
         isDragging.set(false);
         thumbValue.set(snapToStep(thumbValue.get(), range));
+        scheduleOnRN(reportDragEnd);
       });
     const tap = Gesture.Tap()
       .maxDistance(FAILURE_OFFSET_Y)

@@ -6,11 +6,12 @@ import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { describeColor } from '@/domain/color/describe-color';
 import { convertHsvToHex } from '@/domain/color/hsv';
 import { createAdjustableProps } from '../adjustable-props';
-import { SliderThumb } from '../slider-thumb';
+import { createThumbStyle } from '../create-thumb-style';
 import { useMeasuredSize } from '../use-measured-size';
 import type { HsvSelection } from './use-hsv-selection';
 
 const THUMB_SIZE = 28;
+const THUMB_STYLE = { ...createThumbStyle(THUMB_SIZE), top: '50%' } as const;
 const ACCESSIBILITY_STEP_DEGREES = 10;
 
 const TRACK = (
@@ -22,16 +23,16 @@ const TRACK = (
   />
 );
 
-interface HueSliderProps {
-  selection: HsvSelection;
-  hue: number;
+function convertHueToHex(hue: number): string {
+  'worklet';
+  return convertHsvToHex({ hue, saturation: 1, value: 1 });
 }
 
-export function HueSlider({ selection, hue }: HueSliderProps): ReactElement {
-  const { hsv, dragTo, endDrag, stepTo } = selection;
+/** Follows the finger on the UI thread, with no render. */
+function HueTrack({ selection }: { selection: HsvSelection }): ReactElement {
+  const { hsv, dragTo, endDrag } = selection;
   const [size, handleLayout] = useMeasuredSize();
   const travel = size ? size.width - THUMB_SIZE : 1;
-  const hueHex = convertHsvToHex({ hue, saturation: 1, value: 1 });
 
   const gesture = useMemo(() => {
     const moveToTouch = ({ x }: { x: number }): void => {
@@ -46,32 +47,39 @@ export function HueSlider({ selection, hue }: HueSliderProps): ReactElement {
   }, [dragTo, endDrag, travel]);
 
   const thumbStyle = useAnimatedStyle(() => ({
+    backgroundColor: convertHueToHex(hsv.get().hue),
     transform: [{ translateX: THUMB_SIZE / 2 + (hsv.get().hue / 360) * travel }],
   }));
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        collapsable={false}
-        className="h-11 justify-center"
-        onLayout={handleLayout}
-        {...createAdjustableProps({
-          label: 'Hue',
-          min: 0,
-          max: 360,
-          value: hue,
-          valueText: `${Math.round(hue)} degrees, ${describeColor(hueHex)}`,
-          onStep: (direction) =>
-            stepTo({ hue: (hue + direction * ACCESSIBILITY_STEP_DEGREES + 360) % 360 }),
-        })}
-      >
+      <View collapsable={false} className="h-11 justify-center" onLayout={handleLayout}>
         {TRACK}
-        <Animated.View
-          style={[{ position: 'absolute', top: '50%', pointerEvents: 'none' }, thumbStyle]}
-        >
-          {size && <SliderThumb hex={hueHex} size={THUMB_SIZE} />}
-        </Animated.View>
+        <Animated.View style={[THUMB_STYLE, { opacity: size ? 1 : 0 }, thumbStyle]} />
       </View>
     </GestureDetector>
+  );
+}
+
+interface HueSliderProps {
+  selection: HsvSelection;
+  hue: number;
+}
+
+export function HueSlider({ selection, hue }: HueSliderProps): ReactElement {
+  return (
+    <View
+      {...createAdjustableProps({
+        label: 'Hue',
+        min: 0,
+        max: 360,
+        value: hue,
+        valueText: `${Math.round(hue)} degrees, ${describeColor(convertHueToHex(hue))}`,
+        onStep: (direction) =>
+          selection.stepTo({ hue: (hue + direction * ACCESSIBILITY_STEP_DEGREES + 360) % 360 }),
+      })}
+    >
+      <HueTrack selection={selection} />
+    </View>
   );
 }

@@ -3,17 +3,14 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
-import { convertHsvToHex, type Hsv } from '@/domain/color/hsv';
+import { convertHsvToHex } from '@/domain/color/hsv';
 import { createAdjustableProps } from '../adjustable-props';
-import { SliderThumb } from '../slider-thumb';
+import { createThumbStyle } from '../create-thumb-style';
 import { useMeasuredSize } from '../use-measured-size';
 import type { HsvSelection } from './use-hsv-selection';
 
 const ACCESSIBILITY_STEP = 0.05;
-const AXES = [
-  { component: 'saturation', label: 'Saturation' },
-  { component: 'value', label: 'Brightness' },
-] as const;
+const THUMB_STYLE = createThumbStyle(26);
 
 const SHADING = (
   <>
@@ -27,16 +24,44 @@ const SHADING = (
   </>
 );
 
+interface AxisProps {
+  label: string;
+  component: 'saturation' | 'value';
+  /** From 0 to 1. */
+  fraction: number;
+  selection: HsvSelection;
+}
+
+/** Invisible: it presents one axis of the area to a screen reader as a slider. */
+function Axis({ label, component, fraction, selection }: AxisProps): ReactElement {
+  return (
+    <View
+      className="grow"
+      {...createAdjustableProps({
+        label,
+        min: 0,
+        max: 100,
+        value: fraction * 100,
+        valueText: `${Math.round(fraction * 100)}%`,
+        onStep: (direction) =>
+          selection.stepTo({ [component]: clamp(fraction + direction * ACCESSIBILITY_STEP, 0, 1) }),
+      })}
+    />
+  );
+}
+
 interface SaturationValueAreaProps {
   selection: HsvSelection;
-  position: Hsv;
+  saturation: number;
+  value: number;
 }
 
 export function SaturationValueArea({
   selection,
-  position,
+  saturation,
+  value,
 }: SaturationValueAreaProps): ReactElement {
-  const { hsv, dragTo, endDrag, stepTo } = selection;
+  const { hsv, dragTo, endDrag } = selection;
   const [size, handleLayout] = useMeasuredSize();
   const { width, height } = size ?? { width: 1, height: 1 };
 
@@ -56,6 +81,7 @@ export function SaturationValueArea({
     backgroundColor: `hsl(${Math.round(hsv.get().hue)}, 100%, 50%)`,
   }));
   const thumbStyle = useAnimatedStyle(() => ({
+    backgroundColor: convertHsvToHex(hsv.get()),
     transform: [
       { translateX: hsv.get().saturation * width },
       { translateY: (1 - hsv.get().value) * height },
@@ -69,26 +95,14 @@ export function SaturationValueArea({
           <Animated.View style={[StyleSheet.absoluteFill, hueStyle]} />
           {SHADING}
         </View>
-        {AXES.map(({ component, label }) => (
-          <View
-            key={component}
-            className="grow"
-            {...createAdjustableProps({
-              label,
-              min: 0,
-              max: 100,
-              value: position[component] * 100,
-              valueText: `${Math.round(position[component] * 100)}%`,
-              onStep: (direction) =>
-                stepTo({
-                  [component]: clamp(position[component] + direction * ACCESSIBILITY_STEP, 0, 1),
-                }),
-            })}
-          />
-        ))}
-        <Animated.View style={[{ position: 'absolute', pointerEvents: 'none' }, thumbStyle]}>
-          {size && <SliderThumb hex={convertHsvToHex(position)} size={26} />}
-        </Animated.View>
+        <Axis
+          label="Saturation"
+          component="saturation"
+          fraction={saturation}
+          selection={selection}
+        />
+        <Axis label="Brightness" component="value" fraction={value} selection={selection} />
+        <Animated.View style={[THUMB_STYLE, { opacity: size ? 1 : 0 }, thumbStyle]} />
       </View>
     </GestureDetector>
   );

@@ -1,10 +1,18 @@
-import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { convertHexToHsv, convertHsvToHex, type Hsv } from '@/domain/color/hsv';
 
 export interface HsvSelection {
-  /** The thumbs follow this value on the UI thread. */
+  /** The thumbs and the swatch follow this value on the UI thread. */
   hsv: SharedValue<Hsv>;
   /** Worklet: moves the selection during a drag. */
   dragTo(change: Partial<Hsv>): void;
@@ -14,35 +22,49 @@ export interface HsvSelection {
   stepTo(change: Partial<Hsv>): void;
 }
 
+interface RenderedColor {
+  hex: string;
+  position: Hsv;
+  /** True if `hex` came from the parent, so the thumbs have yet to move to it. */
+  isExternal: boolean;
+}
+
 /**
  * Keeps a picker's HSV position in step with a controlled `hex`, and returns it with the position
- * last seen by the JS thread. At most one report is in flight, and it reads the position when it
- * arrives, so a busy JS thread skips to the latest color.
+ * last rendered. At most one report is in flight, and it reads the position when it arrives, so a
+ * busy JS thread skips to the latest color. A drag renders as a transition, which yields to input.
  */
 export function useHsvSelection(hex: string, onChange: (hex: string) => void): [HsvSelection, Hsv] {
-  const [reportedHsv, setReportedHsv] = useState(() => convertHexToHsv(hex));
-  const hsv = useSharedValue(reportedHsv);
+  const [rendered, setRendered] = useState<RenderedColor>(() => ({
+    hex,
+    position: convertHexToHsv(hex),
+    isExternal: false,
+  }));
+  if (hex !== rendered.hex) {
+    setRendered({ hex, position: convertHexToHsv(hex, rendered.position), isExternal: true });
+  }
+  const hsv = useSharedValue(rendered.position);
   const isDragging = useSharedValue(false);
   const isReportPending = useSharedValue(false);
+
+  useEffect(() => {
+    if (rendered.isExternal && !isDragging.get()) hsv.set(rendered.position);
+  }, [hsv, isDragging, rendered]);
 
   const onChangeRef = useRef(onChange);
   useLayoutEffect(() => {
     onChangeRef.current = onChange;
   });
 
-  useEffect(() => {
-    if (isDragging.get() || isReportPending.get() || convertHsvToHex(hsv.get()) === hex) return;
-    hsv.set(convertHexToHsv(hex, hsv.get()));
-  }, [hex, hsv, isDragging, isReportPending]);
-
   const report = useCallback((position: Hsv) => {
-    setReportedHsv(position);
-    onChangeRef.current(convertHsvToHex(position));
+    const selectedHex = convertHsvToHex(position);
+    setRendered({ hex: selectedHex, position, isExternal: false });
+    onChangeRef.current(selectedHex);
   }, []);
 
   const reportLatest = useCallback(() => {
     isReportPending.set(false);
-    report(hsv.get());
+    startTransition(() => report(hsv.get()));
   }, [hsv, isReportPending, report]);
 
   const selection = useMemo<HsvSelection>(
@@ -70,6 +92,5 @@ export function useHsvSelection(hex: string, onChange: (hex: string) => void): [
     [hsv, isDragging, isReportPending, report, reportLatest],
   );
 
-  const isReportCurrent = convertHsvToHex(reportedHsv) === hex;
-  return [selection, isReportCurrent ? reportedHsv : convertHexToHsv(hex, reportedHsv)];
+  return [selection, rendered.position];
 }

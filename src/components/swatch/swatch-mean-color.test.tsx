@@ -6,7 +6,7 @@ import { convertHexToLab, convertLinearRgbToLab } from '@/domain/color/lab';
 import { convertByteToLinear } from '@/domain/color/srgb';
 import { hexArbitrary } from '../../../test/fixtures/arbitraries';
 import { computeWashLayerColors, selectGrainLevel } from './texture-compensation';
-import { compileWashShader, createWashUniforms } from './wash-shader';
+import { createWashUniforms, WASH_SHADER_SOURCE } from './wash-shader';
 
 const EDGE_WIDTH = 14;
 const EXTREME_HEXES = [
@@ -54,7 +54,7 @@ test.each([[[]], [['granulating', 'pearlescent']]])(
   'the large wash with effects %j has a mean within ΔE2000 1 of its hex',
   (effects) => {
     const size = { width: 150, height: 100 };
-    const shader = compileWashShader();
+    const shader = Skia.RuntimeEffect.Make(WASH_SHADER_SOURCE);
     expectMeanColorKept((hex) =>
       drawAndMeasureDeltaE(hex, size, (canvas) => {
         const paint = Skia.Paint();

@@ -39,11 +39,11 @@ function Washes({ hexes, cellCount }: { hexes: string[]; cellCount: number }): R
 /** A row of small even washes: a palette or a collection at a glance. */
 export function SwatchStrip({
   hexes,
-  cellCount = hexes.length,
+  cellCount,
   label,
   className,
 }: SwatchStripProps): ReactElement {
-  const shownCount = Math.min(cellCount, MAX_STRIP_CELL_COUNT);
+  const shownCount = Math.min(cellCount ?? hexes.length, MAX_STRIP_CELL_COUNT);
   return (
     <SwatchPaper label={label} className={className}>
       {hexes.length > 0 && (

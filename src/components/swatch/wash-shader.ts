@@ -1,4 +1,4 @@
-import { Skia, type SkRuntimeEffect, type Uniforms } from '@shopify/react-native-skia';
+import type { Uniforms } from '@shopify/react-native-skia';
 import { convertHexToRgb } from '@/domain/color/srgb';
 import { PAPER_HEX } from '@/domain/mixing/mix-settings';
 import { WASH_NOISE_SKSL } from './wash-noise';
@@ -6,7 +6,7 @@ import { hasSheen, type Wash } from './wash';
 
 const GRADIENT_STOP_COUNT = 10;
 
-const WASH_SKSL = `
+export const WASH_SHADER_SOURCE = `
 uniform float2 size;
 uniform float3 paper;
 uniform float3 stops[${GRADIENT_STOP_COUNT}];
@@ -38,12 +38,6 @@ half4 main(float2 position) {
   return half4(mix(paper, saturate(color), computeCoverage(edgeDistance)), 1.0);
 }
 `;
-
-export function compileWashShader(): SkRuntimeEffect {
-  const effect = Skia.RuntimeEffect.Make(WASH_SKSL);
-  if (!effect) throw new Error('WASH_SKSL failed to compile.');
-  return effect;
-}
 
 function convertHexToUniform(hex: string): number[] {
   return convertHexToRgb(hex).map((byte) => byte / 255);

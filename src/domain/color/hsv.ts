@@ -10,6 +10,7 @@ export interface Hsv {
 }
 
 export function convertHsvToHex({ hue, saturation, value }: Hsv): string {
+  'worklet';
   const computeChannel = (sectorOffset: number): number => {
     const sector = (sectorOffset + hue / 60) % 6;
     return 255 * value * (1 - saturation * Math.max(0, Math.min(sector, 4 - sector, 1)));

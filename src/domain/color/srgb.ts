@@ -9,6 +9,7 @@ export function convertHexToPackedRgb(hex: string): PackedRgb {
 }
 
 export function convertPackedRgbToHex(packedRgb: PackedRgb): string {
+  'worklet';
   return `#${packedRgb.toString(16).padStart(6, '0').toUpperCase()}`;
 }
 
@@ -20,6 +21,7 @@ export function convertHexToRgb(hex: string): Rgb {
 
 /** Formats 0–255 channels as "#RRGGBB", rounding and clamping each. */
 export function convertRgbToHex(rgb: Rgb): string {
+  'worklet';
   const [red, green, blue] = rgb.map((channel) => Math.min(255, Math.max(0, Math.round(channel))));
   return convertPackedRgbToHex((red << 16) | (green << 8) | blue);
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -28,12 +28,15 @@ interface LiveMixProps {
  */
 export function LiveMix({ focus, raster, gains, index }: LiveMixProps): ReactElement | null {
   const [point, setPoint] = useState<PhotoPoint | null>(null);
+  // A transition yields to input, and skips the points that it has no time to render.
+  const showPoint = (draggedPoint: PhotoPoint | null): void =>
+    startTransition(() => setPoint(draggedPoint));
   useAnimatedReaction(
     () => {
       const focused = focus.get();
       return focused?.isDragging && focused.markerId !== WHITE_MARKER_ID ? focused.point : null;
     },
-    (draggedPoint) => scheduleOnRN(setPoint, draggedPoint),
+    (draggedPoint) => scheduleOnRN(showPoint, draggedPoint),
   );
   if (!point) return null;
 

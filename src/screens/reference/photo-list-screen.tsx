@@ -1,7 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
 
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
@@ -15,12 +13,7 @@ import { ROUTES } from '../routes';
 import { PickPhotoFooter } from '../shared/pick-photo-footer';
 import { QueryFallback } from '../shared/query-fallback';
 import { DeletePhotoSheet } from './delete-photo-sheet';
-import { PhotoCard } from './photo-card';
-
-const MIN_COLUMN_WIDTH = 155;
-const MAX_COLUMN_COUNT = 4;
-/** With each cell's own 4 points, this makes the 20-point margin. */
-const LIST_CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 8 };
+import { PhotoGrid } from './photo-grid';
 
 function returnToReference(): void {
   router.dismissTo(ROUTES.reference);
@@ -32,9 +25,6 @@ export function PhotoListScreen(): ReactElement {
   const { mutate: updateSettings } = useUpdateSettings();
   const showToast = useShowToast();
   const [deletedPhotoId, setDeletedPhotoId] = useState<string | null>(null);
-  const { width, fontScale } = useWindowDimensions();
-  const fittingCount = Math.floor(width / (MIN_COLUMN_WIDTH * fontScale));
-  const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
 
   function openPhoto(lastPhotoId: string): void {
     const onError = (error: Error): void => showToast({ message: getSaveErrorMessage(error) });
@@ -57,24 +47,7 @@ export function PhotoListScreen(): ReactElement {
         />
       );
     }
-    return (
-      <FlashList
-        data={photos}
-        numColumns={columnCount}
-        keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={LIST_CONTENT_STYLE}
-        renderItem={({ item }) => (
-          <View className="flex-1 p-1">
-            <PhotoCard
-              photo={item}
-              onOpen={() => openPhoto(item.id)}
-              onDelete={() => setDeletedPhotoId(item.id)}
-            />
-          </View>
-        )}
-      />
-    );
+    return <PhotoGrid photos={photos} onOpen={openPhoto} onDelete={setDeletedPhotoId} />;
   }
 
   return (

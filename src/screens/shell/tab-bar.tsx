@@ -5,11 +5,12 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import ImageIcon from 'lucide-react-native/icons/image';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Palette from 'lucide-react-native/icons/palette';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useTabSelection } from './use-tab-selection';
 
 export const TABS = [
   { routeName: '(palette)', title: 'Palette', icon: Palette },
@@ -25,18 +26,25 @@ const MAX_LABEL_SCALE = 1.15;
 interface TabButtonProps {
   title: string;
   icon: LucideIcon;
+  index: number;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (index: number) => void;
 }
 
-function TabButton({ title, icon, isSelected, onPress }: TabButtonProps): ReactElement {
+const TabButton = memo(function TabButton({
+  title,
+  icon,
+  index,
+  isSelected,
+  onSelect,
+}: TabButtonProps): ReactElement {
   const tone = isSelected ? 'ink' : 'muted';
   return (
     <Touchable
       role="tab"
       label={title}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(index)}
       className="min-w-[52px] grow items-center gap-0.5 pb-1.5 pt-1.5"
     >
       <View
@@ -49,16 +57,10 @@ function TabButton({ title, icon, isSelected, onPress }: TabButtonProps): ReactE
       </Text>
     </Touchable>
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  function selectTab(index: number): void {
-    const route = state.routes[index];
-    // The focused tab's stack listens for this event and returns to its first screen.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (index !== state.index) navigation.navigate(route.name);
-  }
-
+  const [selectedIndex, selectTab] = useTabSelection({ state, navigation });
   return (
     <View className="border-t border-border bg-card" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-content flex-row self-center px-1">
@@ -67,8 +69,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             key={routeName}
             title={title}
             icon={icon}
-            isSelected={index === state.index}
-            onPress={() => selectTab(index)}
+            index={index}
+            isSelected={index === selectedIndex}
+            onSelect={selectTab}
           />
         ))}
       </View>
