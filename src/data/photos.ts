@@ -3,19 +3,12 @@ import { correctSamples, type SampledPhoto } from '@/domain/photo/corrected-samp
 import type { Raster } from '@/domain/photo/raster';
 
 import type { Library } from './library';
-import type { PhotoRow } from './tables';
+import { convertRowToPhoto, convertWhitePointToColumns } from './photo-rows';
 
 export interface WhitePointUpdate {
   photoId: string;
   /** Null removes the correction. */
   whitePoint: WhitePoint | null;
-}
-
-function convertRowToPhoto(row: PhotoRow, samples: Sample[]): SampledPhoto {
-  const { whitePointX: x, whitePointY: y, whitePointHex: hex, ...fields } = row;
-  const whitePoint = x === null || y === null || hex === null ? null : { x, y, hex };
-  const photo = { ...fields, whitePoint };
-  return { ...photo, samples: correctSamples(photo, samples) };
 }
 
 /** Newest first. */
@@ -28,7 +21,10 @@ export async function listPhotos({ db }: Library): Promise<SampledPhoto[]> {
     .execute();
   const samplesByPhotoId = new Map(rows.map((row): [string, Sample[]] => [row.id, []]));
   for (const sample of samples) samplesByPhotoId.get(sample.photoId)?.push(sample);
-  return rows.map((row) => convertRowToPhoto(row, samplesByPhotoId.get(row.id) ?? []));
+  return rows.map(convertRowToPhoto).map((photo) => ({
+    ...photo,
+    samples: correctSamples(photo, samplesByPhotoId.get(photo.id) ?? []),
+  }));
 }
 
 export async function setWhitePoint(
@@ -37,11 +33,7 @@ export async function setWhitePoint(
 ): Promise<void> {
   await db
     .updateTable('photos')
-    .set({
-      whitePointX: whitePoint?.x ?? null,
-      whitePointY: whitePoint?.y ?? null,
-      whitePointHex: whitePoint?.hex ?? null,
-    })
+    .set(convertWhitePointToColumns(whitePoint))
     .where('id', '=', photoId)
     .execute();
 }

@@ -18,3 +18,8 @@ export interface Palette {
   createdAt: string;
   updatedAt: string;
 }
+
+/** True if a palette, or the index of one, has the two paints that a mix takes. */
+export function canMix({ paints }: { paints: readonly Paint[] }): boolean {
+  return paints.length >= 2;
+}

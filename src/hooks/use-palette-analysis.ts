@@ -1,5 +1,6 @@
 import type { MixIndex } from '@/domain/mixing/mix-index';
 import type { Paint } from '@/domain/paint';
+import { canMix } from '@/domain/palette';
 import { analyzeColorRange, type ColorRange } from '@/domain/palette-analysis/color-range';
 import { findFewestPaints, type FewestPaints } from '@/domain/palette-analysis/find-fewest-paints';
 import type { TaskOptions } from '@/domain/task';
@@ -21,7 +22,7 @@ function useMixIndexTask<Result>(
   const { index, error, retry } = useMixIndex(paints);
   const task = useBackgroundTask(
     [...key, index?.model.id ?? 'none', getPaintsKey(index?.paints)],
-    run && index && index.paints.length >= 2 ? (options) => run(index, options) : null,
+    run && index && canMix(index) ? (options) => run(index, options) : null,
   );
   return error ? { ...task, error, retry } : task;
 }

@@ -56,7 +56,7 @@ export function useHsvSelection(hex: string, onChange: (hex: string) => void): [
     onChangeRef.current = onChange;
   });
 
-  const report = useCallback((position: Hsv) => {
+  const reportPosition = useCallback((position: Hsv) => {
     const selectedHex = convertHsvToHex(position);
     setRendered({ hex: selectedHex, position, isExternal: false });
     onChangeRef.current(selectedHex);
@@ -64,8 +64,8 @@ export function useHsvSelection(hex: string, onChange: (hex: string) => void): [
 
   const reportLatest = useCallback(() => {
     isReportPending.set(false);
-    startTransition(() => report(hsv.get()));
-  }, [hsv, isReportPending, report]);
+    startTransition(() => reportPosition(hsv.get()));
+  }, [hsv, isReportPending, reportPosition]);
 
   const selection = useMemo<HsvSelection>(
     () => ({
@@ -86,10 +86,10 @@ export function useHsvSelection(hex: string, onChange: (hex: string) => void): [
       stepTo: (change) => {
         const position = { ...hsv.get(), ...change };
         hsv.set(position);
-        report(position);
+        reportPosition(position);
       },
     }),
-    [hsv, isDragging, isReportPending, report, reportLatest],
+    [hsv, isDragging, isReportPending, reportPosition, reportLatest],
   );
 
   return [selection, rendered.position];

@@ -23,7 +23,7 @@ interface MarkerViewProps {
 }
 
 export function MarkerView({ marker, isSelected, controller }: MarkerViewProps): ReactElement {
-  const { layout, viewport, focus, move } = controller;
+  const { layout, viewport, focus, moveByShift } = controller;
   const isLight = convertHexToLab(marker.hex)[0] > CONTRAST_MIDPOINT_LIGHTNESS;
 
   const positionStyle = useAnimatedStyle(() => {
@@ -51,7 +51,7 @@ export function MarkerView({ marker, isSelected, controller }: MarkerViewProps):
         aria-label={marker.label}
         accessibilityActions={MOVE_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
-          move(getStepShift(nativeEvent.actionName as Direction, 'marker'), marker)
+          moveByShift(getStepShift(nativeEvent.actionName as Direction, 'marker'), marker)
         }
         className="items-center justify-center rounded-full border-[2.5px] border-white"
         style={{

@@ -26,23 +26,30 @@ interface PhotoControlsProps {
 
 /** A button for each of PhotoView's gestures. */
 export function PhotoControls({ controller, selectedMarker }: PhotoControlsProps): ReactElement {
-  const { zoom, move, placeAtCenter } = controller;
+  const { zoomView, moveByShift, placeAtCenter } = controller;
   return (
     <Card className="px-1 pb-2 pt-1">
       <View className="flex-row flex-wrap justify-evenly">
         <IconButton
           icon={ZoomOut}
           label="Zoom out"
-          onPress={() => zoom(1 / ZOOM_STEP, selectedMarker)}
+          onPress={() => zoomView(1 / ZOOM_STEP, selectedMarker)}
         />
-        <IconButton icon={ZoomIn} label="Zoom in" onPress={() => zoom(ZOOM_STEP, selectedMarker)} />
+        <IconButton
+          icon={ZoomIn}
+          label="Zoom in"
+          onPress={() => zoomView(ZOOM_STEP, selectedMarker)}
+        />
         {DIRECTIONS.map((direction) => (
           <IconButton
             key={direction}
             icon={ARROW_ICONS[direction]}
             label={`Move ${direction}`}
             onPress={() =>
-              move(getStepShift(direction, selectedMarker ? 'marker' : 'view'), selectedMarker)
+              moveByShift(
+                getStepShift(direction, selectedMarker ? 'marker' : 'view'),
+                selectedMarker,
+              )
             }
           />
         ))}

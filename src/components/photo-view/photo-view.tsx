@@ -48,9 +48,9 @@ export function PhotoView({
 
   function runAction(actionName: string): void {
     if (actionName === 'activate') controller.placeAtCenter();
-    else if (actionName === 'zoomIn') controller.zoom(ZOOM_STEP);
-    else if (actionName === 'zoomOut') controller.zoom(1 / ZOOM_STEP);
-    else controller.move(getStepShift(actionName as Direction, 'view'));
+    else if (actionName === 'zoomIn') controller.zoomView(ZOOM_STEP);
+    else if (actionName === 'zoomOut') controller.zoomView(1 / ZOOM_STEP);
+    else controller.moveByShift(getStepShift(actionName as Direction, 'view'));
   }
 
   return (

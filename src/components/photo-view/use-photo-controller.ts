@@ -58,9 +58,9 @@ export interface PhotoController {
   selectMarker(marker: PhotoMarker): void;
   placeAtCenter(): void;
   /** Zooms about `marker`, or about the center of the view. */
-  zoom(factor: number, marker?: PhotoMarker): void;
+  zoomView(factor: number, marker?: PhotoMarker): void;
   /** Moves `marker` by `shift`, or without one moves the view that way over the photo. */
-  move(shift: ViewPoint, marker?: PhotoMarker): void;
+  moveByShift(shift: ViewPoint, marker?: PhotoMarker): void;
 }
 
 function usePhotoLayout({ width, height }: Size): Pick<PhotoController, 'layout' | 'handleLayout'> {
@@ -129,13 +129,13 @@ export function usePhotoController(photoSize: Size, handlers: PhotoHandlers): Ph
 
     placeAtCenter: () => commitPoint(null, getPhotoPoint(viewCenter)),
 
-    zoom(factor, marker) {
+    zoomView(factor, marker) {
       const center = marker ? clampViewPoint(getViewPoint(marker), layout.viewSize) : viewCenter;
       focus.set(null);
       viewport.set(zoomViewport(viewport.get(), factor, center, layout));
     },
 
-    move(shift, marker) {
+    moveByShift(shift, marker) {
       if (marker) {
         const { x, y } = getViewPoint(marker);
         commitPoint(marker.id, getPhotoPoint({ x: x + shift.x, y: y + shift.y }));

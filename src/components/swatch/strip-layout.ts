@@ -4,12 +4,3 @@ import type { GrainLevel } from './texture-compensation';
 export const MAX_STRIP_CELL_COUNT = 12;
 /** One texture covers every color of a strip. It lifts black slightly, so a strip shows no mix. */
 export const STRIP_GRAIN_LEVEL: GrainLevel = 'light';
-
-/** Returns up to `maxCount` of `hexes`, evenly spaced from the first. */
-export function sampleEvenly(hexes: readonly string[], maxCount: number): string[] {
-  const count = Math.min(hexes.length, maxCount);
-  return Array.from(
-    { length: count },
-    (_, index) => hexes[Math.floor((index * hexes.length) / count)],
-  );
-}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MAX_STRIP_CELL_COUNT, sampleEvenly, STRIP_GRAIN_LEVEL } from './strip-layout';
+import { sampleEvenly } from '@/domain/sample-evenly';
+import { MAX_STRIP_CELL_COUNT, STRIP_GRAIN_LEVEL } from './strip-layout';
 import { SwatchPaper, type SwatchPaperProps } from './swatch-paper';
 import { Texture } from './texture';
 import { computeWashLayerColors } from './texture-compensation';

@@ -60,4 +60,9 @@ float sampleSheen(float2 position, float width) {
   float glint = sampleNoise(position / 0.9 + 53.0);
   return band * 0.45 + glint * glint * glint * (0.9 + 0.5 * band);
 }
+
+// Scales by the distance from black and white, so a zero-mean sheen keeps the mean color.
+float3 applySheen(float3 color, float sheen) {
+  return color + sheen * min(1.03 - color, color + 0.05) * 0.2;
+}
 `;

@@ -34,7 +34,7 @@ half4 main(float2 position) {
     position.x / size.x * 1.1 - 0.08 + sampleNoise(position / 46.0) * 0.03);
   float density = sampleGrain(position, granulation) * 0.13 + computeRim(edgeDistance) * 0.3;
   color = applyDensity(color, paper, density);
-  color += sheen * sampleSheen(position, size.x - targetWidth) * min(1.03 - color, color + 0.05) * 0.2;
+  color = applySheen(color, sheen * sampleSheen(position, size.x - targetWidth));
   return half4(mix(paper, saturate(color), computeCoverage(edgeDistance)), 1.0);
 }
 `;

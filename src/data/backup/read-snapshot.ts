@@ -5,6 +5,7 @@ import type { LibrarySnapshot, SnapshotPhoto } from '@/domain/backup/backup-cont
 import { runTransaction, type Library } from '../library';
 import { listPaints } from '../paints';
 import { listPalettes } from '../palettes';
+import { convertRowToPhoto } from '../photo-rows';
 import { listRecipes } from '../recipes';
 import { getSettings } from '../settings';
 
@@ -19,9 +20,8 @@ async function listSnapshotPhotos({ db, services }: Library): Promise<SnapshotPh
   const sampleRows = await db.selectFrom('samples').selectAll().orderBy('position').execute();
 
   const photosById = new Map<string, SnapshotPhoto>();
-  for (const { fileUri, whitePointX: x, whitePointY: y, whitePointHex: hex, ...row } of photoRows) {
-    const whitePoint = x === null || y === null || hex === null ? null : { x, y, hex };
-    photosById.set(row.id, { ...row, whitePoint, samples: [], hasFile: paths.has(fileUri) });
+  for (const { fileUri, ...photo } of photoRows.map(convertRowToPhoto)) {
+    photosById.set(photo.id, { ...photo, samples: [], hasFile: paths.has(fileUri) });
   }
   for (const { id, photoId, x, y, hex } of sampleRows) {
     photosById.get(photoId)?.samples.push({ id, x, y, hex });

@@ -15,6 +15,7 @@ import { convertPaintToRow } from '../paint-rows';
 import { listPaints } from '../paints';
 import { ensureActivePalette } from '../palettes';
 import { getPhotoPath } from '../photo-path';
+import { convertWhitePointToColumns } from '../photo-rows';
 import { convertRecipeToRow } from '../recipes';
 import { updateSettings } from '../settings';
 import { splitIntoBatches } from '../split-into-batches';
@@ -38,9 +39,7 @@ function convertPhotoToRow({ id, width, height, whitePoint, createdAt }: Snapsho
     fileUri: getPhotoPath(id),
     width,
     height,
-    whitePointX: whitePoint?.x ?? null,
-    whitePointY: whitePoint?.y ?? null,
-    whitePointHex: whitePoint?.hex ?? null,
+    ...convertWhitePointToColumns(whitePoint),
     createdAt,
   };
 }

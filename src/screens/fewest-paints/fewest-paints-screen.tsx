@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
+import { canMix } from '@/domain/palette';
 import { useFewestPaints } from '@/hooks/use-palette-analysis';
 import { useActivePalette } from '@/hooks/use-palettes';
 import { usePhoto } from '@/hooks/use-photos';
@@ -52,7 +53,7 @@ export function FewestPaintsScreen(): ReactElement {
         />
       );
     }
-    if (palette.paints.length < 2) {
+    if (!canMix(palette)) {
       return <TooFewPaints palette={palette} message="A mix takes two paints from your palette." />;
     }
     if (task.error) return <TaskError title="Couldn’t choose the paints" onRetry={task.retry} />;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
-import type { Palette } from '@/domain/palette';
+import { canMix, type Palette } from '@/domain/palette';
 import { useActiveMixIndex } from '@/hooks/use-mix-index';
 import { useActivePalette } from '@/hooks/use-palettes';
 import { Disclaimer } from '../shared/disclaimer';
@@ -11,8 +11,6 @@ import { PaletteSwitcher } from './palette-switcher';
 import { SuggestionList } from './suggestion-list';
 import { TargetPicker, TargetProvider } from './target-context';
 import { TaskFallback } from './task-fallback';
-
-const MIN_PAINT_COUNT = 2;
 
 function MixEmptyState({ palette }: { palette: Palette | null }): ReactElement {
   const openTab = useOpenTab();
@@ -57,7 +55,7 @@ export function MixScreen(): ReactElement {
     if (palette === undefined) {
       return <QueryFallback queries={[paletteQuery]} subject="your palette" />;
     }
-    if (!palette || palette.paints.length < MIN_PAINT_COUNT) {
+    if (!palette || !canMix(palette)) {
       return <MixEmptyState palette={palette} />;
     }
     return <MixContent palette={palette} />;

@@ -15,6 +15,7 @@ import {
   formatPartCount,
   formatRatio,
 } from '@/domain/advice/measures';
+import { hasPaint } from '@/domain/catalog/palette-membership';
 import type { Paint } from '@/domain/paint';
 import type { Recipe } from '@/domain/recipe';
 import { usePalettes } from '@/hooks/use-palettes';
@@ -73,7 +74,7 @@ function PaintIngredient({ name, hex, partCount, paint }: PaintIngredientProps):
       />
     );
   }
-  const isUnowned = palettes?.every(({ paints }) => paints.every(({ id }) => id !== paint.id));
+  const isUnowned = palettes?.every((palette) => !hasPaint(palette, paint.id));
   return (
     <Touchable
       label={`${name}, ${amount}${isUnowned ? ', not in your palettes' : ''}`}

@@ -4,12 +4,11 @@ import { View } from 'react-native';
 import { TouchableCard } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
-import { useShowToast } from '@/components/toast';
-import { getSaveErrorMessage } from '@/domain/rule-error';
 import { useSampleSource } from '@/hooks/use-photos';
 import { useUpdateSettings } from '@/hooks/use-settings';
 import { PhotoThumbnail } from '../shared/photo-thumbnail';
 import { useOpenTab } from '../shared/use-open-tab';
+import { useShowSaveError } from '../shared/use-show-save-error';
 import { formatRecipeDate } from './format-recipe-date';
 
 /** The photo that a recipe's target was sampled from. It opens in Reference. */
@@ -17,7 +16,7 @@ export function SourcePhotoCard({ sampleId }: { sampleId: string }): ReactElemen
   const source = useSampleSource(sampleId).data;
   const { mutate: updateSettings } = useUpdateSettings();
   const openTab = useOpenTab();
-  const showToast = useShowToast();
+  const showSaveError = useShowSaveError();
   if (!source) return null;
   const { photo, sample } = source;
 
@@ -26,7 +25,7 @@ export function SourcePhotoCard({ sampleId }: { sampleId: string }): ReactElemen
       { lastPhotoId: photo.id },
       {
         onSuccess: () => openTab('reference'),
-        onError: (error) => showToast({ message: getSaveErrorMessage(error) }),
+        onError: showSaveError,
       },
     );
   }

@@ -14,18 +14,18 @@ interface DeletePhotoSheetProps {
 export function DeletePhotoSheet({ photoId, onClose }: DeletePhotoSheetProps): ReactElement {
   const { mutate: deletePhoto, isPending, error, reset } = useDeletePhoto();
 
-  function close(): void {
+  function closeSheet(): void {
     reset();
     onClose();
   }
 
   return (
-    <Sheet visible={photoId !== null} title="Delete this photo?" onClose={close}>
+    <Sheet visible={photoId !== null} title="Delete this photo?" onClose={closeSheet}>
       <Confirmation
         message="Its samples go too. Saved recipes stay in your Mixing Book, and the original stays in your photo library."
         confirmTitle="Delete"
-        onConfirm={() => photoId && deletePhoto(photoId, { onSuccess: close })}
-        onCancel={close}
+        onConfirm={() => photoId && deletePhoto(photoId, { onSuccess: closeSheet })}
+        onCancel={closeSheet}
         busy={isPending}
         error={error ? getSaveErrorMessage(error) : undefined}
       />

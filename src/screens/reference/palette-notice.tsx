@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
+import { canMix } from '@/domain/palette';
 import { useActiveMixIndex } from '@/hooks/use-mix-index';
 import { useActivePalette } from '@/hooks/use-palettes';
 
@@ -20,7 +21,7 @@ export function PaletteNotice(): ReactElement | null {
       </Notice>
     );
   }
-  if (palette === undefined || (palette && palette.paints.length >= 2)) return null;
+  if (palette === undefined || (palette && canMix(palette))) return null;
   return (
     <Notice message="Add at least 2 paints to your active palette to mix the colours in this photo.">
       <Button size="small" title="Go to Palette" onPress={() => openTab('palette')} />

@@ -3,8 +3,6 @@ import { useState, type ReactElement } from 'react';
 
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
-import { useShowToast } from '@/components/toast';
-import { getSaveErrorMessage } from '@/domain/rule-error';
 import { usePhotoImport } from '@/hooks/use-photo-picking';
 import { usePhotos } from '@/hooks/use-photos';
 import { useUpdateSettings } from '@/hooks/use-settings';
@@ -12,6 +10,7 @@ import { useUpdateSettings } from '@/hooks/use-settings';
 import { ROUTES } from '../routes';
 import { PickPhotoFooter } from '../shared/pick-photo-footer';
 import { QueryFallback } from '../shared/query-fallback';
+import { useShowSaveError } from '../shared/use-show-save-error';
 import { DeletePhotoSheet } from './delete-photo-sheet';
 import { PhotoGrid } from './photo-grid';
 
@@ -23,12 +22,11 @@ export function PhotoListScreen(): ReactElement {
   const photosQuery = usePhotos();
   const photoImport = usePhotoImport();
   const { mutate: updateSettings } = useUpdateSettings();
-  const showToast = useShowToast();
+  const showSaveError = useShowSaveError();
   const [deletedPhotoId, setDeletedPhotoId] = useState<string | null>(null);
 
   function openPhoto(lastPhotoId: string): void {
-    const onError = (error: Error): void => showToast({ message: getSaveErrorMessage(error) });
-    updateSettings({ lastPhotoId }, { onSuccess: returnToReference, onError });
+    updateSettings({ lastPhotoId }, { onSuccess: returnToReference, onError: showSaveError });
   }
 
   async function pickPhoto(): Promise<void> {

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/icon-button';
 import { PhotoControls } from '@/components/photo-view/photo-controls';
 import { PhotoView } from '@/components/photo-view/photo-view';
 import { usePhotoController } from '@/components/photo-view/use-photo-controller';
+import { canMix } from '@/domain/palette';
 import type { SampledPhoto } from '@/domain/photo/corrected-samples';
 import type { Raster } from '@/domain/photo/raster';
 import { SAMPLE_AREA_SIZE } from '@/domain/photo/sample-color';
@@ -36,7 +37,7 @@ interface PhotoWorkspaceProps {
 export function PhotoWorkspace({ photo, raster }: PhotoWorkspaceProps): ReactElement {
   useKeepAwakeWhileFocused();
   const { index: activeIndex } = useActiveMixIndex();
-  const index = activeIndex && activeIndex.paints.length >= 2 ? activeIndex : null;
+  const index = activeIndex && canMix(activeIndex) ? activeIndex : null;
   const viewMode = useViewMode(index);
   const sampling = useSampling(photo, raster);
   const controller = usePhotoController(raster, sampling);

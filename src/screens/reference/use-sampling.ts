@@ -15,7 +15,6 @@ import {
   getPhotoGains,
   type WhitePointProblem,
 } from '@/domain/photo/white-correction';
-import { getSaveErrorMessage } from '@/domain/rule-error';
 import {
   useAddSamples,
   useDeleteSample,
@@ -23,6 +22,7 @@ import {
   useRestoreSample,
   useSetWhitePoint,
 } from '@/hooks/use-photos';
+import { useShowSaveError } from '../shared/use-show-save-error';
 
 export const WHITE_MARKER_ID = 'white';
 const MAX_SUGGESTED_COUNT = 6;
@@ -67,6 +67,7 @@ function listMarkers({ samples, whitePoint }: SampledPhoto): PhotoMarker[] {
 export function useSampling(photo: SampledPhoto, raster: Raster): Sampling {
   const { id: photoId, samples, whitePoint } = photo;
   const showToast = useShowToast();
+  const showSaveError = useShowSaveError();
   const { mutate: addSamples, isPending: isAdding } = useAddSamples();
   const { mutate: moveSample } = useMoveSample();
   const { mutate: deleteSample } = useDeleteSample();
@@ -76,7 +77,6 @@ export function useSampling(photo: SampledPhoto, raster: Raster): Sampling {
   const [isChoosingWhite, setIsChoosingWhite] = useState(false);
   const gains = useMemo(() => getPhotoGains(whitePoint), [whitePoint]);
 
-  const onError = (error: Error): void => showToast({ message: getSaveErrorMessage(error) });
   const readPoint = (point: PhotoPoint): WhitePoint => ({
     ...point,
     hex: sampleHex(raster, point),
@@ -85,18 +85,18 @@ export function useSampling(photo: SampledPhoto, raster: Raster): Sampling {
   function addPoints(points: PhotoPoint[]): void {
     addSamples(
       { photoId, points: points.map(readPoint) },
-      { onError, onSuccess: ([firstId]) => setSelectedMarkerId(firstId) },
+      { onError: showSaveError, onSuccess: ([firstId]) => setSelectedMarkerId(firstId) },
     );
   }
 
   function removeSample(sampleId: string): void {
     deleteSample(sampleId, {
-      onError,
+      onError: showSaveError,
       onSuccess(deleted) {
         if (!deleted) return;
         // The toast can outlive this component, after which `mutate` calls no `onError`.
-        const undo = (): void => void restoreSample(deleted).catch(onError);
-        showToast({ message: 'Sample removed', action: { title: 'Undo', onPress: undo } });
+        const undoRemoval = (): void => void restoreSample(deleted).catch(showSaveError);
+        showToast({ message: 'Sample removed', action: { title: 'Undo', onPress: undoRemoval } });
       },
     });
   }
@@ -106,7 +106,7 @@ export function useSampling(photo: SampledPhoto, raster: Raster): Sampling {
     if (problem) return showToast({ message: WHITE_PROBLEM_MESSAGES[problem] });
     setWhitePoint(
       { photoId, whitePoint: readPoint(point) },
-      { onError, onSuccess: () => setIsChoosingWhite(false) },
+      { onError: showSaveError, onSuccess: () => setIsChoosingWhite(false) },
     );
   }
 
@@ -129,12 +129,13 @@ export function useSampling(photo: SampledPhoto, raster: Raster): Sampling {
     onMoveMarker(id, point) {
       setSelectedMarkerId(id);
       if (id === WHITE_MARKER_ID) placeWhitePoint(point);
-      else moveSample({ id, ...readPoint(point) }, { onError });
+      else moveSample({ id, ...readPoint(point) }, { onError: showSaveError });
     },
     removeSample,
     suggestColors,
     isChoosingWhite,
     setIsChoosingWhite,
-    removeWhitePoint: () => setWhitePoint({ photoId, whitePoint: null }, { onError }),
+    removeWhitePoint: () =>
+      setWhitePoint({ photoId, whitePoint: null }, { onError: showSaveError }),
   };
 }

@@ -1,6 +1,5 @@
-import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from '@/components/card';
 import { Text } from '@/components/text';
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
@@ -11,19 +10,5 @@ export function Section({ title, children }: { title: string; children: ReactNod
       </Text>
       {children}
     </View>
-  );
-}
-
-/** A card with a rule between its children. */
-export function RowGroup({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Card className="px-4">
-      {Children.toArray(children).map((row, index) => (
-        <Fragment key={index}>
-          {index > 0 && <View className="h-px bg-border" />}
-          {row}
-        </Fragment>
-      ))}
-    </Card>
   );
 }

@@ -13,16 +13,16 @@ import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Text } from '@/components/text';
-import { useShowToast } from '@/components/toast';
 import { MIXING_MODEL_IDS } from '@/domain/mixing/mixing-model';
-import { getSaveErrorMessage } from '@/domain/rule-error';
 import type { Appearance, Settings } from '@/domain/settings';
 import { useServices } from '@/hooks/use-services';
 import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
 import { navigateBack } from '../routes';
+import { useShowSaveError } from '../shared/use-show-save-error';
 import { describeLastBackup } from './format-backup-time';
 import { MixingModelOption } from './mixing-model-option';
-import { RowGroup, Section } from './section';
+import { RowGroup } from './row-group';
+import { Section } from './section';
 import { SETTINGS_ROUTES } from './settings-routes';
 
 const APPEARANCE_OPTIONS: { value: Appearance; title: string }[] = [
@@ -54,12 +54,10 @@ export function SettingsScreen(): ReactElement {
   const mixingModelId = useSetting('mixingModelId');
   const lastBackupAt = useSetting('lastBackupAt');
   const updateSettings = useUpdateSettings();
-  const showToast = useShowToast();
+  const showSaveError = useShowSaveError();
 
   function saveSettings(changes: Partial<Settings>): void {
-    updateSettings.mutate(changes, {
-      onError: (error) => showToast({ message: getSaveErrorMessage(error) }),
-    });
+    updateSettings.mutate(changes, { onError: showSaveError });
   }
 
   return (

@@ -5,7 +5,7 @@ import type { Paint } from '@/domain/paint';
 import { listPaintEffects } from '@/domain/paint-effects';
 import { useMixingModel } from '@/hooks/use-settings';
 
-const GRADED_WATERS = [0, 10, 30, 55, 80];
+export const GRADED_WATERS = [0, 10, 30, 55, 80];
 
 interface PaintSwatchProps {
   paint: Paint;

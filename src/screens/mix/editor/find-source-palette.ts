@@ -1,3 +1,4 @@
+import { hasPaint } from '@/domain/catalog/palette-membership';
 import type { Palette } from '@/domain/palette';
 
 /**
@@ -5,8 +6,8 @@ import type { Palette } from '@/domain/palette';
  * another one holds both `paintIds`, as when the mix comes from that palette's chart.
  */
 export function findSourcePalette(palettes: Palette[], paintIds: string[]): Palette | null {
-  const candidates = palettes.filter(({ paints }) =>
-    paintIds.every((paintId) => paints.some(({ id }) => id === paintId)),
+  const candidates = palettes.filter((palette) =>
+    paintIds.every((paintId) => hasPaint(palette, paintId)),
   );
   return (
     candidates.find(({ isActive }) => isActive) ??

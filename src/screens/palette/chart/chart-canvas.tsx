@@ -48,7 +48,7 @@ half4 main(float2 viewportPosition) {
     effects.eval(float2(cell.y + 0.5, 0.5)).rg);
   float density = sampleGrain(position, effect.r) * 0.15 + computeRim(edgeDistance) * 0.35;
   color = applyDensity(color, paper, density);
-  color += effect.g * sampleSheen(position, cellSize * 2.0) * min(1.03 - color, color + 0.05) * 0.2;
+  color = applySheen(color, effect.g * sampleSheen(position, cellSize * 2.0));
   return half4(mix(paper, saturate(color), computeCoverage(edgeDistance)), 1.0);
 }
 `;

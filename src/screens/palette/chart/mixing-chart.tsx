@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Text } from '@/components/text';
-import type { Palette } from '@/domain/palette';
+import { canMix, type Palette } from '@/domain/palette';
 import type { ChartCell } from '@/domain/palette-analysis/mixing-chart';
 import { useMixingChart } from '@/hooks/use-mixing-chart';
 import { getPaintHref } from '../../routes';
@@ -21,7 +21,7 @@ export function MixingChart({ palette }: { palette: Palette }): ReactElement {
   // The grid's labels stop growing at MAX_LABEL_SCALE, so larger text starts on the list.
   const [isList, setIsList] = useState(useWindowDimensions().fontScale > MAX_LABEL_SCALE);
 
-  if (palette.paints.length < 2) {
+  if (!canMix(palette)) {
     return <TooFewPaints palette={palette} message="The chart shows how every pair mixes." />;
   }
   if (task.error) return <TaskError title="Couldn’t paint the chart" onRetry={task.retry} />;

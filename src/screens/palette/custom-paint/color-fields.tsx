@@ -14,9 +14,8 @@ import { parsePigmentCodes } from '@/domain/pigment-codes';
 import { useMeasuredHex } from '@/hooks/use-measured-hex';
 import { useMixingModel } from '@/hooks/use-settings';
 import { getMatchPaintHref } from '../../routes';
+import { GRADED_WATERS } from '../../shared/paint-swatch';
 import type { PaintFormValues } from './form-values';
-
-const PREVIEW_WATERS = [0, 10, 30, 55, 80];
 
 interface ColorFieldsProps {
   values: PaintFormValues;
@@ -34,7 +33,7 @@ export function ColorFields({ values, onChangeHex }: ColorFieldsProps): ReactEle
       <Text variant="labelStrong">Colour at full strength</Text>
       <PaperCard className="p-2">
         <LargeWash
-          hexes={predictWashes(draftPaint, PREVIEW_WATERS, model)}
+          hexes={predictWashes(draftPaint, GRADED_WATERS, model)}
           effects={listPaintEffects([draftPaint])}
           label={`A graded wash of ${describeColor(values.hex)}`}
           className="h-24"

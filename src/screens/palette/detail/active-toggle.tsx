@@ -6,8 +6,8 @@ import { Text } from '@/components/text';
 import { useShowToast } from '@/components/toast';
 import { Touchable } from '@/components/touchable';
 import type { Palette } from '@/domain/palette';
-import { getSaveErrorMessage } from '@/domain/rule-error';
 import { useSetActivePalette } from '@/hooks/use-palettes';
+import { useShowSaveError } from '../../shared/use-show-save-error';
 
 /** The toggle shares a row with the title, which stops growing at the same scale. */
 const MAX_LABEL_SCALE = 1.3;
@@ -16,6 +16,7 @@ const MAX_LABEL_SCALE = 1.3;
 export function ActiveToggle({ palette }: { palette: Palette }): ReactElement {
   const activation = useSetActivePalette();
   const showToast = useShowToast();
+  const showSaveError = useShowSaveError();
 
   function handlePress(): void {
     if (palette.isActive) {
@@ -24,7 +25,7 @@ export function ActiveToggle({ palette }: { palette: Palette }): ReactElement {
     }
     activation.mutate(palette.id, {
       onSuccess: () => showToast({ message: `Mix now uses “${palette.name}”` }),
-      onError: (error) => showToast({ message: getSaveErrorMessage(error) }),
+      onError: showSaveError,
     });
   }
 

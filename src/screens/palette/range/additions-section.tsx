@@ -1,64 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
-import { useShowToast } from '@/components/toast';
 import { Touchable } from '@/components/touchable';
-import type { Paint } from '@/domain/paint';
 import type { Palette } from '@/domain/palette';
 import type { ColorRange, PaintAddition } from '@/domain/palette-analysis/color-range';
-import { getSaveErrorMessage } from '@/domain/rule-error';
-import { useAddPalettePaints, useRemovePalettePaint } from '@/hooks/use-palettes';
 import { PaintSwatch } from '../../shared/paint-swatch';
-
-/** Adds a paint to `palette`, and reports the result in a toast that offers Undo. */
-function useAddPaint(palette: Palette): { addPaint: (paint: Paint) => void; isAdding: boolean } {
-  const addPaints = useAddPalettePaints();
-  const removePaint = useRemovePalettePaint();
-  const showToast = useShowToast();
-  const showError = (error: unknown): void => showToast({ message: getSaveErrorMessage(error) });
-
-  function addPaint(paint: Paint): void {
-    const undo = (): void =>
-      void removePaint.mutateAsync({ paletteId: palette.id, paintId: paint.id }).catch(showError);
-    addPaints
-      .mutateAsync({ paletteId: palette.id, paintIds: [paint.id] })
-      .then(
-        () =>
-          showToast({ message: `Added ${paint.name}`, action: { title: 'Undo', onPress: undo } }),
-        showError,
-      );
-  }
-
-  return { addPaint, isAdding: addPaints.isPending };
-}
-
-interface PreviewActionsProps {
-  palette: Palette;
-  paint: Paint;
-  onClose: () => void;
-}
-
-export function PreviewActions({ palette, paint, onClose }: PreviewActionsProps): ReactElement {
-  const { addPaint, isAdding } = useAddPaint(palette);
-  return (
-    <View className="flex-row items-center gap-2">
-      <Button
-        size="small"
-        icon={Plus}
-        title="Add to palette"
-        busy={isAdding}
-        onPress={() => addPaint(paint)}
-        className="flex-1"
-      />
-      <IconButton outlined icon={X} label="End preview" onPress={onClose} />
-    </View>
-  );
-}
+import { useAddPaint } from './use-add-paint';
 
 function describeGain(gainPct: number): string {
   if (gainPct === 0) return 'up less than a point';

@@ -4,17 +4,18 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { PaperCard } from '@/components/card';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Text } from '@/components/text';
-import type { Palette } from '@/domain/palette';
+import { canMix, type Palette } from '@/domain/palette';
 import type { PaintAddition } from '@/domain/palette-analysis/color-range';
 import { findBandWithLargestGain } from '@/domain/palette-analysis/range-gain';
 import type { ValueBand } from '@/domain/palette-analysis/value-band';
 import { useColorRange } from '@/hooks/use-palette-analysis';
 import { TaskError } from '../../shared/task-states';
 import { TooFewPaints } from '../../shared/too-few-paints';
-import { AdditionsSection, PreviewActions } from './additions-section';
+import { AdditionsSection } from './additions-section';
 import { CoverageSummary } from './coverage-summary';
 import { NearDuplicatesSection } from './near-duplicates-section';
 import { PaintLegend } from './paint-legend';
+import { PreviewActions } from './preview-actions';
 import { RangeWheel } from './range-wheel';
 import { WeakestAreaCard } from './weakest-area-card';
 
@@ -35,7 +36,7 @@ export function ColorRange({ palette }: { palette: Palette }): ReactElement {
   const preview = range?.additions.find(({ paint }) => paint.id === selectedPaintId);
   const selectedPaint = palette.paints.find((paint) => paint.id === selectedPaintId);
 
-  if (palette.paints.length < 2) {
+  if (!canMix(palette)) {
     return <TooFewPaints palette={palette} message="The wheel shows every colour they can mix." />;
   }
   if (task.error) return <TaskError title="Couldn’t measure the range" onRetry={task.retry} />;

@@ -7,6 +7,7 @@ import type { HueFamily } from '@/domain/catalog/hue-family';
 import { describeColor } from '@/domain/color/describe-color';
 import type { ValueBand } from '@/domain/palette-analysis/value-band';
 import type { WeakestArea } from '@/domain/palette-analysis/weakest-area';
+import { sampleEvenly } from '@/domain/sample-evenly';
 
 const EXAMPLE_COUNT = 6;
 
@@ -24,15 +25,6 @@ const FAMILY_WORDS: Record<HueFamily, string> = {
   neutral: 'greys',
 };
 
-/** Returns up to EXAMPLE_COUNT of `hexes`, evenly spread. */
-function selectExamples(hexes: string[]): string[] {
-  const count = Math.min(hexes.length, EXAMPLE_COUNT);
-  return Array.from(
-    { length: count },
-    (_, index) => hexes[Math.floor((index * hexes.length) / count)],
-  );
-}
-
 export function WeakestAreaCard({ area }: { area: WeakestArea }): ReactElement {
   const { valueBand, hueFamily, missedHexes } = area;
   return (
@@ -44,7 +36,7 @@ export function WeakestAreaCard({ area }: { area: WeakestArea }): ReactElement {
         <Text variant="heading">{`${BAND_WORDS[valueBand]} ${FAMILY_WORDS[hueFamily]}`}</Text>
       </View>
       <View className="flex-row gap-0.5">
-        {selectExamples(missedHexes).map((hex) => (
+        {sampleEvenly(missedHexes, EXAMPLE_COUNT).map((hex) => (
           <WashSwatch
             key={hex}
             hexes={[hex]}

@@ -3,7 +3,8 @@ import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { navigateBack } from '../../routes';
 import { FactRow } from '../fact-row';
-import { RowGroup, Section } from '../section';
+import { RowGroup } from '../row-group';
+import { Section } from '../section';
 
 export function CreditsScreen(): ReactElement {
   return (

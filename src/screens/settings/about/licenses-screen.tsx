@@ -8,7 +8,7 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import licenses from '../../../../assets/licenses.json';
 import { navigateBack } from '../../routes';
-import { RowGroup } from '../section';
+import { RowGroup } from '../row-group';
 
 type License = (typeof licenses)[number];
 

@@ -9,7 +9,8 @@ import { describeColor } from '@/domain/color/describe-color';
 import { computeMatchPct, GOOD_MATCH_PCT } from '@/domain/mixing/match';
 import { navigateBack } from '../../routes';
 import { FactRow } from '../fact-row';
-import { RowGroup, Section } from '../section';
+import { RowGroup } from '../row-group';
+import { Section } from '../section';
 
 const EXAMPLE_TARGET_HEX = '#7FA05C';
 const EXAMPLE_MIX_HEXES = ['#81A35C', '#7FAE70', '#A9A04E'];

@@ -8,7 +8,7 @@ import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { navigateBack } from '../../routes';
 import { FactRow } from '../fact-row';
-import { RowGroup } from '../section';
+import { RowGroup } from '../row-group';
 
 export function PrivacyScreen(): ReactElement {
   return (

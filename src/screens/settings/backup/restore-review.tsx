@@ -5,7 +5,7 @@ import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import type { BackupSummary } from '@/domain/backup/backup-summary';
 import { formatBackupTime } from '../format-backup-time';
-import { RowGroup } from '../section';
+import { RowGroup } from '../row-group';
 import { BackupStatus } from './backup-status';
 import { formatNumber, hasRecords, RECORD_LABELS } from './record-labels';
 import type { BackupFlow } from './use-backup-flow';
