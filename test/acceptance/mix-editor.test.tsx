@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { createPalette } from '@/data/palettes';
 import { convertHexToLch } from '@/domain/color/lab';
+import { MixEditor } from '@/screens/mix/editor/mix-editor';
 import { seedStudioPalette } from '../fixtures/create-seeded-services';
 import { DEEP_BLUE_HEX, getEditorUrl, seedWarmPalette, YELLOW_ID } from '../fixtures/seed-mixing';
 import {
@@ -33,6 +34,21 @@ describe('the sliders', () => {
     expect(screen.getByText('60% · like coffee')).toBeOnTheScreen();
     expect(getMixLightness()).toBeGreaterThan(initialLightness + 10);
     expect(screen.queryByText(`${initialMatchPct}%`)).toBeNull();
+  });
+
+  test('a step renders nothing outside the editor', async () => {
+    await renderSeededApp('/mix', seedStudioPalette);
+    await openFirstMix();
+    const editorElements = new Set(screen.UNSAFE_getByType(MixEditor).findAll(() => true));
+    const otherElements = screen.UNSAFE_root.findAll((element) => !editorElements.has(element));
+    const initialProps = otherElements.map((element) => element.props);
+
+    await stepSlider('Water', 'increment', 1);
+
+    const renderedElements = otherElements.filter(
+      (element, index) => element.props !== initialProps[index],
+    );
+    expect(renderedElements.map(({ type }) => type.name ?? type)).toEqual([]);
   });
 
   test('a step button changes the ratio and its parts', async () => {

@@ -7,6 +7,8 @@ import { createTouch } from '../support/touch-drag';
 
 const getCards = (page: Page) => page.getByRole('button', { name: /% match, .*% water/ });
 const getSlider = (page: Page, name: string) => page.getByRole('slider', { name, exact: true });
+const getTargetFill = (page: Page) =>
+  page.getByRole('img', { name: /^Target colour/ }).locator('div');
 
 test('suggestions follow the finger on the picker', async ({ page }) => {
   await seedBrowser(page, seedStudioPalette);
@@ -20,6 +22,25 @@ test('suggestions follow the finger on the picker', async ({ page }) => {
   );
 
   expect(labels.size).toBeGreaterThan(10);
+});
+
+test('the target swatch shows a typed color', async ({ page }) => {
+  await seedBrowser(page, seedStudioPalette);
+  await openApp(page, '/mix');
+  await page.getByLabel('Hex colour').fill('#4C8C3A');
+  await expect(getTargetFill(page)).toHaveCSS('background-color', 'rgb(76, 140, 58)');
+});
+
+test('the target swatch and the hex agree after a drag', async ({ page }) => {
+  await seedBrowser(page, seedStudioPalette);
+  await openApp(page, '/mix?target=00FF00');
+  await getCards(page).first().waitFor();
+
+  const touch = await createTouch(getSlider(page, 'Hue'));
+  await touch.drag({ x: 0.5, y: 0.5 }, { x: 0, y: 0.5 });
+
+  await expect(page.getByLabel('Hex colour')).toHaveValue('#FF0000');
+  await expect(getTargetFill(page)).toHaveCSS('background-color', 'rgb(255, 0, 0)');
 });
 
 test('the rows stay still while a drag crosses into difficult colors', async ({ page }) => {

@@ -7,7 +7,7 @@ import { seedStudioPalette } from '../../fixtures/create-seeded-services';
 import { createStripedRaster, encodePng } from '../../fixtures/image-files';
 import { seedCatalogPalette } from '../../fixtures/seed-catalog-palette';
 import { seedPhoto } from '../../fixtures/seed-photo';
-import { failAllocations, stallTaskAtProgress } from '../support/app-states';
+import { failAllocations, shortenTimeSlices, stallTaskAtProgress } from '../support/app-states';
 import { capture } from '../support/capture';
 import { openApp, seedBrowser } from '../support/open-app';
 import { dragChart, locateChart, openPalette, selectSegment } from '../support/painter-tools';
@@ -111,9 +111,10 @@ test('chart and range with too few paints', async ({ page }) => {
 
 test('chart while it is painted', async ({ page }) => {
   await openPalette(page, (library) => seedCatalogPalette(library, 60));
-  await stallTaskAtProgress(page, 0);
+  await shortenTimeSlices(page);
+  await stallTaskAtProgress(page, 40);
   await selectSegment(page, 'Mixing chart');
-  await page.getByRole('progressbar').waitFor();
+  await page.locator('[role="progressbar"][aria-valuenow="40"]').waitFor();
   await capture(page, 'chart-loading');
 });
 

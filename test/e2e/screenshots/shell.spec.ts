@@ -19,3 +19,14 @@ test('a database that cannot be opened', async ({ page }) => {
   await openApp(page);
   await capture(page, 'shell-startup-error', { allSizes: true });
 });
+
+test('a screen that fails to render', async ({ page }) => {
+  await openApp(page, '/settings');
+  await page.evaluate(() => {
+    // The backup screen formats its record counts with this method.
+    Object.defineProperty(Number.prototype, 'toLocaleString', { value: undefined });
+  });
+  await page.getByRole('button', { name: 'Backup and restore' }).click();
+  await page.getByText('Something went wrong').waitFor();
+  await capture(page, 'shell-render-error');
+});

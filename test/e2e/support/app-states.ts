@@ -14,6 +14,22 @@ export async function makeTableUnreadable({ db }: Library, tableName: string) {
   await sql`alter table ${sql.table(tableName)} rename to unreadable`.execute(db);
 }
 
+/** Keeps every later read of a photo's file from completing. */
+export async function stallPhotoReads(page: Page) {
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.get = () => ({});
+  });
+}
+
+/** Makes each time slice of a background task end after one step, so that a short task pauses. */
+export async function shortenTimeSlices(page: Page) {
+  await page.evaluate(() => {
+    const CLOCK_STEP_MS = 10;
+    let time = Date.now();
+    Date.now = () => (time += CLOCK_STEP_MS);
+  });
+}
+
 /** Stops each background task once a progress bar shows `minProgressPct` or more. */
 export async function stallTaskAtProgress(page: Page, minProgressPct: number) {
   await page.evaluate((minProgressPct) => {
