@@ -1,5 +1,15 @@
 /** ThemeProvider defines a CSS variable for each of these; see src/components/theme/theme-colors.ts. */
-const COLOR_NAMES = ['background', 'card', 'sunken', 'border', 'ink', 'muted', 'danger', 'paper'];
+const COLOR_NAMES = [
+  'background',
+  'card',
+  'sunken',
+  'raised',
+  'border',
+  'ink',
+  'muted',
+  'danger',
+  'paper',
+];
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {

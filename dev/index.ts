@@ -3,9 +3,11 @@ import canvasKitWasm from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import type * as AppModule from '@/startup/app';
+import { emulateFontScale } from './emulate-font-scale';
 import type * as ServicesModule from './services/create-preview-services';
 import { suppressGhostClicks } from './suppress-ghost-clicks';
 
+emulateFontScale();
 suppressGhostClicks();
 
 /* eslint-disable @typescript-eslint/no-require-imports --

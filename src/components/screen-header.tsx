@@ -26,7 +26,7 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps): ReactElement {
   return (
-    <View className="min-h-14 flex-row items-center gap-2 px-5 pb-2 pt-2">
+    <View className="min-h-[60px] flex-row items-center gap-2 px-5 pb-2 pt-2">
       {onBack && (
         <IconButton icon={ChevronLeft} label="Back" onPress={onBack} className="-ml-3.5 -mr-2.5" />
       )}

@@ -22,7 +22,7 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   return (
     <View
-      className={`flex-row items-center gap-2 rounded-button border border-border bg-card pl-3.5 ${className}`}
+      className={`flex-row items-center gap-1.5 rounded-button border border-border bg-card pl-3 ${className}`}
     >
       <Icon icon={Search} size={18} tone="muted" />
       <TextEntry

@@ -35,7 +35,7 @@ export function SegmentedControl<Value extends string | number>({
             className="min-h-11 grow p-[3px]"
           >
             <View
-              className={`grow items-center justify-center rounded-[11px] px-2 py-1 ${isSelected ? 'bg-card' : 'bg-transparent'}`}
+              className={`grow items-center justify-center rounded-[11px] px-2 py-1 ${isSelected ? 'bg-raised' : 'bg-transparent'}`}
             >
               <Text
                 variant={isSelected ? 'labelStrong' : 'label'}

@@ -39,7 +39,7 @@ function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): Reac
   return (
     <Animated.View style={[PANEL_STYLE, offsetStyle]}>
       <View
-        className="w-full max-w-content shrink self-center rounded-t-[24px] bg-background"
+        className="w-full max-w-content shrink self-center rounded-t-[24px] border-t border-border bg-background"
         style={{ paddingBottom: insets.bottom + 12 }}
         onAccessibilityEscape={onClose}
       >

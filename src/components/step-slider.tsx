@@ -45,7 +45,6 @@ interface StepSliderProps {
   /** Name the two ends of the track, and the step buttons. */
   decrementLabel: string;
   incrementLabel: string;
-  /** Must keep its identity between renders, or the gesture is rebuilt on each step. */
   onChange: (value: number) => void;
 }
 

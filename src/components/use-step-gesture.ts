@@ -1,4 +1,4 @@
-import { startTransition, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import {
@@ -10,6 +10,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import type { StepRange } from '@/domain/mixing/mix-settings';
 import { playHapticTick } from './haptics';
+import { useCoalescedTransition } from './use-coalesced-transition';
 
 export const THUMB_SIZE = 34;
 /** A drag must start sideways, so that scrolling past a slider leaves its value alone. */
@@ -35,7 +36,7 @@ function snapToStep(value: number, { min, max, step }: StepRange): number {
   return clamp(min + Math.round((value - min) / step) * step, min, max);
 }
 
-/** Moves a slider's thumb on the UI thread, and calls `onChange` only when the step changes. */
+/** Moves a slider's thumb on the UI thread, and reports steps to `onChange` as they render. */
 export function useStepGesture({
   range,
   value,
@@ -55,22 +56,12 @@ export function useStepGesture({
     if (!isValueFromDrag && !isDragging.get()) thumbValue.set(value);
   }, [isDragging, isValueFromDrag, thumbValue, value]);
 
-  const reportValue = useCallback(
-    (nextValue: number) => {
-      playHapticTick();
-      onChange(nextValue);
-    },
-    [onChange],
-  );
+  const reportDrag = useCoalescedTransition((drag: { value: number; isActive: boolean }) => {
+    setIsValueFromDrag(drag.isActive);
+    onChange(drag.value);
+  });
 
   const gesture = useMemo(() => {
-    // A transition yields to input, and skips the steps that it has no time to render.
-    const reportDraggedValue = (nextValue: number): void =>
-      startTransition(() => {
-        setIsValueFromDrag(true);
-        reportValue(nextValue);
-      });
-    const reportDragEnd = (): void => startTransition(() => setIsValueFromDrag(false));
     const moveToTouch = ({ x }: { x: number }): void => {
       'worklet';
       const touchValue = range.min + (x - THUMB_SIZE / 2) / pointsPerUnit;
@@ -78,7 +69,8 @@ export function useStepGesture({
       const nextStep = snapToStep(touchValue, range);
       thumbValue.set(isDragging.get() ? clamp(touchValue, range.min, range.max) : nextStep);
       if (nextStep === previousStep) return;
-      scheduleOnRN(isDragging.get() ? reportDraggedValue : reportValue, nextStep);
+      scheduleOnRN(playHapticTick);
+      scheduleOnRN(reportDrag, { value: nextStep, isActive: isDragging.get() });
     };
     const pan = Gesture.Pan()
       .activeOffsetX([-ACTIVATION_OFFSET_X, ACTIVATION_OFFSET_X])
@@ -88,7 +80,7 @@ export function useStepGesture({
       .onEnd(() => {
         isDragging.set(false);
         thumbValue.set(snapToStep(thumbValue.get(), range));
-        scheduleOnRN(reportDragEnd);
+        scheduleOnRN(reportDrag, { value: thumbValue.get(), isActive: false });
       });
     const tap = Gesture.Tap()
       .maxDistance(FAILURE_OFFSET_Y)
@@ -96,14 +88,16 @@ export function useStepGesture({
         if (isSuccess) moveToTouch(event);
       });
     return Gesture.Race(pan, tap);
-  }, [isDragging, pointsPerUnit, range, reportValue, thumbValue]);
+  }, [isDragging, pointsPerUnit, range, reportDrag, thumbValue]);
 
   const moveBySteps = useCallback(
     (stepCount: number) => {
       const nextValue = snapToStep(valueRef.current + stepCount * range.step, range);
-      if (nextValue !== valueRef.current) reportValue(nextValue);
+      if (nextValue === valueRef.current) return;
+      playHapticTick();
+      onChange(nextValue);
     },
-    [range, reportValue],
+    [onChange, range],
   );
 
   return {

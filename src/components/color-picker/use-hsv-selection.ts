@@ -1,15 +1,8 @@
-import {
-  startTransition,
-  useCallback,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { convertHexToHsv, convertHsvToHex, type Hsv } from '@/domain/color/hsv';
+import { useCoalescedTransition } from '../use-coalesced-transition';
 
 export interface HsvSelection {
   /** The thumbs and the swatch follow this value on the UI thread. */
@@ -31,8 +24,7 @@ interface RenderedColor {
 
 /**
  * Keeps a picker's HSV position in step with a controlled `hex`, and returns it with the position
- * last rendered. At most one report is in flight, and it reads the position when it arrives, so a
- * busy JS thread skips to the latest color. A drag renders as a transition, which yields to input.
+ * last rendered.
  */
 export function useHsvSelection(hex: string, onChange: (hex: string) => void): [HsvSelection, Hsv] {
   const [rendered, setRendered] = useState<RenderedColor>(() => ({
@@ -45,27 +37,16 @@ export function useHsvSelection(hex: string, onChange: (hex: string) => void): [
   }
   const hsv = useSharedValue(rendered.position);
   const isDragging = useSharedValue(false);
-  const isReportPending = useSharedValue(false);
 
   useEffect(() => {
     if (rendered.isExternal && !isDragging.get()) hsv.set(rendered.position);
   }, [hsv, isDragging, rendered]);
 
-  const onChangeRef = useRef(onChange);
-  useLayoutEffect(() => {
-    onChangeRef.current = onChange;
-  });
-
-  const reportPosition = useCallback((position: Hsv) => {
+  const reportPosition = useCoalescedTransition((position: Hsv) => {
     const selectedHex = convertHsvToHex(position);
     setRendered({ hex: selectedHex, position, isExternal: false });
-    onChangeRef.current(selectedHex);
-  }, []);
-
-  const reportLatest = useCallback(() => {
-    isReportPending.set(false);
-    startTransition(() => reportPosition(hsv.get()));
-  }, [hsv, isReportPending, reportPosition]);
+    onChange(selectedHex);
+  });
 
   const selection = useMemo<HsvSelection>(
     () => ({
@@ -74,14 +55,12 @@ export function useHsvSelection(hex: string, onChange: (hex: string) => void): [
         'worklet';
         isDragging.set(true);
         hsv.set({ ...hsv.get(), ...change });
-        if (isReportPending.get()) return;
-        isReportPending.set(true);
-        scheduleOnRN(reportLatest);
+        scheduleOnRN(reportPosition, hsv.get());
       },
       endDrag: () => {
         'worklet';
         isDragging.set(false);
-        scheduleOnRN(reportLatest);
+        scheduleOnRN(reportPosition, hsv.get());
       },
       stepTo: (change) => {
         const position = { ...hsv.get(), ...change };
@@ -89,7 +68,7 @@ export function useHsvSelection(hex: string, onChange: (hex: string) => void): [
         reportPosition(position);
       },
     }),
-    [hsv, isDragging, isReportPending, reportPosition, reportLatest],
+    [hsv, isDragging, reportPosition],
   );
 
   return [selection, rendered.position];

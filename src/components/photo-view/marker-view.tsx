@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { convertHexToLab } from '@/domain/color/lab';
 import { getLoupeCenter, LOUPE_RADIUS } from '@/domain/photo/loupe-position';
@@ -26,22 +26,30 @@ export function MarkerView({ marker, isSelected, controller }: MarkerViewProps):
   const { layout, viewport, focus, moveByShift } = controller;
   const isLight = convertHexToLab(marker.hex)[0] > CONTRAST_MIDPOINT_LIGHTNESS;
 
-  const positionStyle = useAnimatedStyle(() => {
+  const position = useDerivedValue(() => {
     const focused = focus.get();
     const point = focused?.markerId === marker.id ? focused.point : marker;
-    const { x, y } = convertPhotoToViewPoint(point, viewport.get(), layout.photoSize);
-    // The loupe is drawn on the canvas, under the markers, so those that it meets are hidden.
-    const loupe = focused && getLoupeCenter(focused.finger, layout.viewSize);
-    const meetsLoupe = loupe && Math.hypot(loupe.x - x, loupe.y - y) < LOUPE_RADIUS + MARKER_RADIUS;
-    return {
-      opacity: meetsLoupe ? 0 : 1,
-      transform: [
-        { translateX: x - MARKER_RADIUS },
-        { translateY: y - MARKER_RADIUS },
-        { scale: isSelected ? SELECTED_SCALE : 1 },
-      ],
-    };
+    return convertPhotoToViewPoint(point, viewport.get(), layout.photoSize);
   });
+  // A derived number notifies only when it changes, so a marker at rest gets no style updates.
+  const x = useDerivedValue(() => position.get().x);
+  const y = useDerivedValue(() => position.get().y);
+  // The loupe is drawn on the canvas, under the markers, so those that it meets are hidden.
+  const opacity = useDerivedValue(() => {
+    const finger = focus.get()?.finger;
+    if (!finger) return 1;
+    const loupe = getLoupeCenter(finger, layout.viewSize);
+    const distance = Math.hypot(loupe.x - x.get(), loupe.y - y.get());
+    return distance < LOUPE_RADIUS + MARKER_RADIUS ? 0 : 1;
+  });
+  const positionStyle = useAnimatedStyle(() => ({
+    opacity: opacity.get(),
+    transform: [
+      { translateX: x.get() - MARKER_RADIUS },
+      { translateY: y.get() - MARKER_RADIUS },
+      { scale: isSelected ? SELECTED_SCALE : 1 },
+    ],
+  }));
 
   return (
     <Animated.View style={[{ position: 'absolute', left: 0, top: 0 }, positionStyle]}>

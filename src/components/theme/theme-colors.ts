@@ -7,6 +7,8 @@ const LIGHT_COLORS = {
   card: PAPER_HEX,
   /** Tracks, badges and other surfaces set into the background or a card. */
   sunken: '#E5E1D7',
+  /** A selected segment, which is lighter than its track in both schemes. */
+  raised: PAPER_HEX,
   border: '#DFDBD1',
   ink: '#24221E',
   muted: '#67625A',
@@ -23,6 +25,7 @@ export const THEME_COLORS: Record<ColorScheme, ThemeColors> = {
     background: '#1B1A17',
     card: '#272521',
     sunken: '#36332D',
+    raised: '#555148',
     border: '#3B3832',
     ink: '#F1EDE4',
     muted: '#ADA79A',

@@ -53,5 +53,5 @@ export function formatRatio(ratioA: number): string {
 
 /** Returns, for example, "70:30 · 20% water". */
 export function formatSetting({ ratioA, water }: MixSetting): string {
-  return `${formatRatio(ratioA)} · ${water}% water`;
+  return `${formatRatio(ratioA)} · ${water}%\u00A0water`;
 }

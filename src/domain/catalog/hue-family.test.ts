@@ -20,6 +20,7 @@ describe('getHueFamily', () => {
     ['#1F8A92', 'turquoise'],
     ['#4C8C3A', 'green'],
     ['#7E6B2B', 'green'],
+    ['#CDB05F', 'yellow'],
     ['#795036', 'earth'],
     ['#4E565C', 'neutral'],
     ['#FFFFFF', 'neutral'],

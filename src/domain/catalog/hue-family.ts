@@ -41,6 +41,9 @@ const MAX_NEUTRAL_EARTH_CHROMA = 5;
 const MIN_OLIVE_HUE = 90;
 const MAX_OLIVE_LIGHTNESS = 75;
 const MIN_OLIVE_CHROMA = 20;
+/** From this lightness, a hue below `MIN_LIGHT_OLIVE_HUE` is a tan. */
+const LIGHT_OLIVE_LIGHTNESS = 65;
+const MIN_LIGHT_OLIVE_HUE = 95;
 const MAX_BROWN_CHROMA = 48;
 const MAX_BROWN_LIGHTNESS = 72;
 const MIN_BROWN_HUE = 33;
@@ -49,7 +52,8 @@ const EARTH_PIGMENT_PATTERN = /^(PBr\d+|PY4[23]|PR10[12])$/;
 
 /** A dark lemon yellow looks green. */
 function isOlive({ lightness, chroma, hue }: Lch): boolean {
-  return hue >= MIN_OLIVE_HUE && lightness < MAX_OLIVE_LIGHTNESS && chroma >= MIN_OLIVE_CHROMA;
+  const minHue = lightness < LIGHT_OLIVE_LIGHTNESS ? MIN_OLIVE_HUE : MIN_LIGHT_OLIVE_HUE;
+  return hue >= minHue && lightness < MAX_OLIVE_LIGHTNESS && chroma >= MIN_OLIVE_CHROMA;
 }
 
 function hasOnlyEarthPigments({ pigments }: ClassifiablePaint): boolean {

@@ -10,6 +10,9 @@ export const SECTOR_DEGREES = 360 / SECTOR_COUNT;
 
 /** A gap between two ratios is filled with points at most this far apart along a or b. */
 const MAX_POINT_SPACING = 4;
+/** Within this distance of gray along a and b, sectors are so narrow that points must be closer. */
+const CENTER_RADIUS = 10;
+const CENTER_POINT_SPACING = 0.4;
 
 /** The chroma range of the mixes in each hue sector. An empty sector's minimum is Infinity. */
 export interface SectorExtents {
@@ -41,7 +44,9 @@ function addSegment(extents: ChromaExtents, start: Lab, end: Lab): void {
   const lightnessChange = start[0] - end[0];
   const aChange = start[1] - end[1];
   const bChange = start[2] - end[2];
-  const pointCount = 1 + (((abs(aChange) + abs(bChange)) / MAX_POINT_SPACING) | 0);
+  const isNearCenter = abs(start[1] + end[1]) + abs(start[2] + end[2]) < 2 * CENTER_RADIUS;
+  const spacing = isNearCenter ? CENTER_POINT_SPACING : MAX_POINT_SPACING;
+  const pointCount = 1 + (((abs(aChange) + abs(bChange)) / spacing) | 0);
   for (let point = 0; point < pointCount; point++) {
     const fraction = point / pointCount;
     addPoint(

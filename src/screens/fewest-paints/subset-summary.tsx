@@ -18,7 +18,7 @@ const RESERVED_WIDTH = 56;
 /** Returns the fewest columns that hold `paintCount` in the fewest rows, so that rows are even. */
 function computeColumnCount(paintCount: number, windowWidth: number, fontScale: number): number {
   const maxColumnCount = Math.max(
-    2,
+    1,
     Math.floor((windowWidth - RESERVED_WIDTH) / (MIN_COLUMN_WIDTH * fontScale)),
   );
   return Math.ceil(paintCount / Math.ceil(paintCount / maxColumnCount));

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/button';
-import { Notice } from '@/components/notice';
 import { ProgressBar } from '@/components/progress-bar';
 import type { TaskStatus } from '@/hooks/use-background-task';
+import { RetryNotice } from '../shared/retry-notice';
 
 /** Stands in for a background search's result: its progress, or its failure with Retry. */
 export function TaskFallback({
@@ -13,9 +12,7 @@ export function TaskFallback({
   retry,
 }: TaskStatus & { label: string }): ReactElement {
   return error ? (
-    <Notice isError message="Couldn’t work out the mixes.">
-      <Button size="small" variant="secondary" title="Retry" onPress={retry} />
-    </Notice>
+    <RetryNotice message="Couldn’t work out the mixes." onRetry={retry} />
   ) : (
     <View className="py-4">
       <ProgressBar label={label} progress={progress} />

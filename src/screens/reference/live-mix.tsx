@@ -1,10 +1,11 @@
-import { startTransition, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Card } from '@/components/card';
 import type { PhotoFocus } from '@/components/photo-view/use-photo-controller';
+import { useCoalescedTransition } from '@/components/use-coalesced-transition';
 import type { Rgb } from '@/domain/color/srgb';
 import type { MixIndex } from '@/domain/mixing/mix-index';
 import type { PhotoPoint, Raster } from '@/domain/photo/raster';
@@ -28,9 +29,7 @@ interface LiveMixProps {
  */
 export function LiveMix({ focus, raster, gains, index }: LiveMixProps): ReactElement | null {
   const [point, setPoint] = useState<PhotoPoint | null>(null);
-  // A transition yields to input, and skips the points that it has no time to render.
-  const showPoint = (draggedPoint: PhotoPoint | null): void =>
-    startTransition(() => setPoint(draggedPoint));
+  const showPoint = useCoalescedTransition<PhotoPoint | null>(setPoint);
   useAnimatedReaction(
     () => {
       const focused = focus.get();

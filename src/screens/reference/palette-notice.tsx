@@ -6,6 +6,7 @@ import { canMix } from '@/domain/palette';
 import { useActiveMixIndex } from '@/hooks/use-mix-index';
 import { useActivePalette } from '@/hooks/use-palettes';
 
+import { RetryNotice } from '../shared/retry-notice';
 import { useOpenTab } from '../shared/use-open-tab';
 
 /** Says why the photo has no mixes. Renders nothing while the active palette can supply them. */
@@ -15,11 +16,7 @@ export function PaletteNotice(): ReactElement | null {
   const { error, retry } = useActiveMixIndex();
 
   if (error) {
-    return (
-      <Notice isError message="Couldn’t work out mixes from your paints.">
-        <Button size="small" title="Retry" onPress={retry} />
-      </Notice>
-    );
+    return <RetryNotice message="Couldn’t work out mixes from your paints." onRetry={retry} />;
   }
   if (palette === undefined || (palette && canMix(palette))) return null;
   return (

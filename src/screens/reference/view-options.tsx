@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { Notice } from '@/components/notice';
 import { ProgressBar } from '@/components/progress-bar';
 import { SegmentedControl } from '@/components/segmented-control';
 import { SwitchRow } from '@/components/switch-row';
@@ -11,6 +9,7 @@ import type { ReferencePhoto } from '@/domain/photo';
 import type { Raster } from '@/domain/photo/raster';
 import { useReachablePct } from '@/hooks/use-paint-table';
 
+import { RetryNotice } from '../shared/retry-notice';
 import { PaletteNotice } from './palette-notice';
 import type { ViewMode } from './use-view-mode';
 
@@ -59,11 +58,7 @@ function PaintsOptions(props: ViewOptionsProps): ReactElement {
 
   if (!index) return <PaletteNotice />;
   if (error) {
-    return (
-      <Notice isError message="Couldn’t redraw the photo in your paints.">
-        <Button size="small" title="Retry" onPress={retry} />
-      </Notice>
-    );
+    return <RetryNotice message="Couldn’t redraw the photo in your paints." onRetry={retry} />;
   }
   if (viewMode.filter.kind === 'paints') return <ReachSwitch {...props} index={index} />;
   return (

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
-import tailwindConfig from '../../../tailwind.config';
+import { setFontScale } from './font-scale';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 /** Longer than every transition, so that a capture shows the final frame. */
@@ -9,14 +9,6 @@ const EXTRA_VIEWPORTS = {
   small: { width: 320, height: 568 },
   tablet: { width: 820, height: 1180 },
 };
-
-/** A browser ignores the system's font scale, so this doubles the type scale instead. */
-const LARGE_TEXT_CSS = Object.entries(tailwindConfig.theme.extend.fontSize)
-  .map(([name, [fontSize, lineHeight]]) => {
-    const scale = { title: 1.3 }[name] ?? 2;
-    return `.text-${name}:not([role="tab"] *) { font-size: calc(${fontSize} * ${scale}) !important; line-height: calc(${lineHeight} * ${scale}) !important; }`;
-  })
-  .join('\n');
 
 async function saveScreenshot(page: Page, variant: string, name: string, readyLocator?: Locator) {
   await page.waitForTimeout(SETTLE_MS);
@@ -66,7 +58,7 @@ export async function capture(
     await saveScreenshot(page, variant, name, readyLocator);
   }
   await page.setViewportSize(phoneViewport);
-  const style = await page.addStyleTag({ content: LARGE_TEXT_CSS });
+  await setFontScale(page, 2);
   await saveScreenshot(page, 'large-text', name, readyLocator);
-  await style.evaluate((element) => element.remove());
+  await setFontScale(page, 1);
 }

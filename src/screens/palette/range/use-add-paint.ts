@@ -19,16 +19,14 @@ export function useAddPaint(palette: Palette): {
       void removePaint
         .mutateAsync({ paletteId: palette.id, paintId: paint.id })
         .catch(showSaveError);
-    addPaints
-      .mutateAsync({ paletteId: palette.id, paintIds: [paint.id] })
-      .then(
-        () =>
-          showToast({
-            message: `Added ${paint.name}`,
-            action: { title: 'Undo', onPress: undoAddition },
-          }),
-        showSaveError,
-      );
+    addPaints.mutateAsync({ paletteId: palette.id, paintIds: [paint.id] }).then(
+      () =>
+        showToast({
+          message: `Added ${paint.name}`,
+          action: { title: 'Undo', onPress: undoAddition },
+        }),
+      showSaveError,
+    );
   }
 
   return { addPaint, isAdding: addPaints.isPending };
