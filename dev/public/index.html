@@ -21,6 +21,11 @@
       * {
         scrollbar-width: none;
       }
+      /* A covered screen keeps its size on a phone. At size zero, a list would render every row. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
       /* On a desktop the app is shown at phone size. The transform also contains its sheets. */
       @media (hover: hover) and (min-width: 600px) {
         html {

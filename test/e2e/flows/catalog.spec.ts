@@ -24,7 +24,7 @@ test('picker mode adds 12 paints from three hue families in under 20 taps', asyn
   }
   await tap(page.getByRole('button', { name: 'Add 12 paints' }));
 
-  await expect(page).toHaveURL(/\/palettes/);
+  await expect(page).toHaveURL('/');
   await expect(page.getByText(/^12 paints/).first()).toBeVisible();
   expect(tapCount).toBeLessThan(20);
 });

@@ -16,8 +16,6 @@ export function useNameHeights(
 
   const handleLayout = useCallback<NameLayoutHandler>((paintId, event) => {
     const { height } = event.nativeEvent.layout;
-    // A hidden screen reports no size.
-    if (height === 0) return;
     setHeightsById((current) =>
       current[paintId] === height ? current : { ...current, [paintId]: height },
     );
