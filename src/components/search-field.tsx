@@ -1,10 +1,13 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { TextEntry } from './text-field';
+
+/** Above this text scale a long placeholder would be cut off, so one word replaces it. */
+const MAX_LABEL_PLACEHOLDER_SCALE = 1.15;
 
 interface SearchFieldProps {
   /** The placeholder and the accessible name. */
@@ -20,6 +23,7 @@ export function SearchField({
   onChangeText,
   className = '',
 }: SearchFieldProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       className={`flex-row items-center gap-1.5 rounded-button border border-border bg-card pl-3 ${className}`}
@@ -28,7 +32,7 @@ export function SearchField({
       <TextEntry
         label={label}
         role="searchbox"
-        placeholder={label}
+        placeholder={fontScale > MAX_LABEL_PLACEHOLDER_SCALE ? 'Search' : label}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

@@ -22,6 +22,14 @@ test('the everyday set has 232 distinct colors', () => {
   expect(new Set(listEverydayHexes()).size).toBe(232);
 });
 
+test('the range of two complements passes gray as one shape', async () => {
+  const complementIds = ['ds-french-ultramarine', 'ds-burnt-sienna'];
+  const { outlines } = await analyzePaints(
+    CATALOG_PAINTS.filter(({ id }) => complementIds.includes(id)),
+  );
+  expect(outlines.middle).toHaveLength(1);
+});
+
 test('coverage is the share of everyday colors whose best mix reaches 80%', async () => {
   const index = await buildMixIndex([YELLOW, RED, BLUE]);
   const hexes = listEverydayHexes();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Card, TouchableCard } from '@/components/card';
 import { WashSwatch } from '@/components/swatch/wash-swatch';
 import { Text } from '@/components/text';
@@ -12,6 +12,8 @@ import { formatPaintCount } from '../shared/format-paint-count';
 
 const COVER_RATIOS = [100, 80];
 const COVER_WATER = 20;
+/** Above this text scale, the banner's text goes under its cover. */
+const MAX_SIDE_BY_SIDE_SCALE = 1.3;
 
 interface CollectionProps {
   collection: Collection;
@@ -100,6 +102,7 @@ export function CollectionCarousel({ paints, onSelect }: CollectionCarouselProps
 }
 
 export function CollectionBanner({ collection, paints }: CollectionProps): ReactElement {
+  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_SCALE;
   return (
     <Card className="mx-5 mb-2 mt-1 flex-row flex-wrap items-center gap-3 p-3">
       <CollectionCover
@@ -107,7 +110,7 @@ export function CollectionBanner({ collection, paints }: CollectionProps): React
         paints={paints}
         className="h-[84px] w-[120px] grow"
       />
-      <View className="min-w-40 flex-[20] gap-0.5">
+      <View className={`flex-[20] gap-0.5 ${isStacked ? 'min-w-full' : 'min-w-40'}`}>
         <Text role="heading" variant="heading">
           {collection.name}
         </Text>

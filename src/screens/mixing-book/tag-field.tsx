@@ -61,7 +61,7 @@ export function TagField({ draft, onChange, error }: TagFieldProps): ReactElemen
     <View className="gap-1.5">
       <TextField
         label="Tags"
-        placeholder="sky, shadow, foliage…"
+        placeholder="sky, foliage…"
         value={draft.text}
         onChangeText={changeText}
         counter={`${listDraftTags(draft).length}/${MAX_TAG_COUNT}`}

@@ -6,7 +6,7 @@ import { Text } from '@/components/text';
 import { describeColor } from '@/domain/color/describe-color';
 import type { PaintEffect } from '@/domain/paint-effects';
 
-/** Leaves room for the sliders under the swatch, from a small phone to a tablet. */
+/** Leaves room for the sliders under the swatch, from a small phone or large text to a tablet. */
 function getWashHeightClass(windowHeight: number): string {
   if (windowHeight < 700) return 'h-[88px]';
   return windowHeight < 1000 ? 'h-[160px]' : 'h-[300px]';
@@ -20,7 +20,7 @@ interface ComparisonCardProps {
 
 /** The target and the mix, large and touching. It holds the screen's one Skia canvas. */
 export function ComparisonCard({ targetHex, mixHex, effects }: ComparisonCardProps): ReactElement {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <PaperCard className="gap-1 p-3 pb-2">
       <LargeWash
@@ -28,7 +28,7 @@ export function ComparisonCard({ targetHex, mixHex, effects }: ComparisonCardPro
         hexes={[mixHex]}
         effects={effects}
         label={`Target ${describeColor(targetHex)}, your mix ${describeColor(mixHex)}`}
-        className={getWashHeightClass(height)}
+        className={getWashHeightClass(height / fontScale)}
       />
       <View className="flex-row gap-2 px-1">
         <Text variant="caption" tone="muted" className="flex-1">

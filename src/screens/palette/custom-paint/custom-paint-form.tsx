@@ -108,7 +108,7 @@ export function CustomPaintForm({ paint, onSave }: CustomPaintFormProps): ReactE
       <TextField
         ref={nameInput}
         label="Paint name"
-        placeholder="As it reads on the tube"
+        placeholder="As on the tube"
         value={values.name}
         onChangeText={(name) => {
           clearError();
