@@ -23,7 +23,7 @@ test('a database that cannot be opened', async ({ page }) => {
 test('a screen that fails to render', async ({ page }) => {
   await openApp(page, '/settings');
   await page.evaluate(() => {
-    // The backup screen formats its record counts with this method.
+    // eslint-disable-next-line no-extend-native -- Injects a fault into the backup screen's counts.
     Object.defineProperty(Number.prototype, 'toLocaleString', { value: undefined });
   });
   await page.getByRole('button', { name: 'Backup and restore' }).click();
