@@ -7,7 +7,7 @@ export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => v
   const [size, setSize] = useState<Size | null>(null);
   const handleLayout = useCallback((event: LayoutChangeEvent) => {
     const { width, height } = event.nativeEvent.layout;
-    // A hidden screen reports no size; keeping the last one spares a remount when it returns.
+    // Callers divide by the width or size a canvas with it, so a width of 0 is ignored.
     if (width > 0) setSize({ width, height });
   }, []);
   return [size, handleLayout];

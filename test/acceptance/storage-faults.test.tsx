@@ -77,7 +77,7 @@ describe('start-up', () => {
   test('a database that cannot be read shows an error, and Retry finds the data', async () => {
     const services = await createStudioServices();
     failStatementOnce(services, /user_version/);
-    await renderApp({ services, url: '/' });
+    await renderApp({ services });
     expect(screen.getByText('Couldn’t open your palettes')).toBeOnTheScreen();
 
     await press('Retry');
@@ -88,7 +88,7 @@ describe('start-up', () => {
   test('a failed migration shows an error, and Retry completes it', async () => {
     const services = await createFakeServices();
     services.failWrite(4);
-    await renderApp({ services, url: '/' });
+    await renderApp({ services });
 
     await press('Retry');
 
@@ -119,7 +119,7 @@ describe('start-up', () => {
 test('a failed read shows an error, and Retry loads the data', async () => {
   const services = await createStudioServices();
   jest.spyOn(paletteQueries, 'listPalettes').mockRejectedValue(new Error('Injected read failure'));
-  await renderApp({ services, url: '/' });
+  await renderApp({ services });
   await screen.findByText('Couldn’t open your palettes');
   jest.restoreAllMocks();
 

@@ -10,7 +10,11 @@ import { convertHexToRgb, type Rgb } from '@/domain/color/srgb';
 import { PAPER_HEX } from '@/domain/mixing/mix-settings';
 import type { Raster } from '@/domain/photo/raster';
 
-export const PAPER_UNIFORM = convertHexToRgb(PAPER_HEX).map((byte) => byte / 255);
+export function convertHexToUniform(hex: string): number[] {
+  return convertHexToRgb(hex).map((byte) => byte / 255);
+}
+
+export const PAPER_UNIFORM = convertHexToUniform(PAPER_HEX);
 const BYTES_PER_PIXEL = 4;
 /** A canvas has its own React root, which can record a replaced resource a few frames later. */
 const DISPOSAL_DELAY_MS = 500;

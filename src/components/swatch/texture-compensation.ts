@@ -1,7 +1,7 @@
 import { convertHexToRgb, convertRgbToHex } from '@/domain/color/srgb';
 import { hasSheen, type Wash } from './wash';
 
-/** Mean alpha, inside the wash, of a texture's white grain at the full level. */
+/** Mean alpha, inside the wash, of a texture's white grain at an opacity of 1. */
 export const GRAIN_MEAN_ALPHA = 0.11;
 /** Mean alpha, inside the wash, of a texture's black grain. */
 export const SHADE_MEAN_ALPHA = 0.008;

@@ -1,6 +1,5 @@
 import type { Uniforms } from '@shopify/react-native-skia';
-import { convertHexToRgb } from '@/domain/color/srgb';
-import { PAPER_HEX } from '@/domain/mixing/mix-settings';
+import { convertHexToUniform, PAPER_UNIFORM } from './skia-resources';
 import { WASH_NOISE_SKSL } from './wash-noise';
 import { hasSheen, type Wash } from './wash';
 
@@ -39,10 +38,6 @@ half4 main(float2 position) {
 }
 `;
 
-function convertHexToUniform(hex: string): number[] {
-  return convertHexToRgb(hex).map((byte) => byte / 255);
-}
-
 /** Resamples `hexes`, which are evenly spaced, to the shader's fixed number of stops. */
 function createGradientStops(hexes: readonly string[]): number[] {
   const colors = hexes.map(convertHexToUniform);
@@ -62,9 +57,9 @@ export function createWashUniforms(
 ): Uniforms {
   return {
     size: [width, height],
-    paper: convertHexToUniform(PAPER_HEX),
+    paper: PAPER_UNIFORM,
     stops: createGradientStops(hexes),
-    target: convertHexToUniform(targetHex ?? PAPER_HEX),
+    target: targetHex ? convertHexToUniform(targetHex) : PAPER_UNIFORM,
     targetWidth: targetHex ? width / 2 : 0,
     granulation: effects.includes('granulating') ? 1 : 0,
     sheen: hasSheen(effects) ? 1 : 0,

@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
+import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Text } from '@/components/text';
@@ -21,7 +22,6 @@ import { navigateBack } from '../routes';
 import { useShowSaveError } from '../shared/use-show-save-error';
 import { describeLastBackup } from './format-backup-time';
 import { MixingModelOption } from './mixing-model-option';
-import { RowGroup } from './row-group';
 import { Section } from './section';
 import { SETTINGS_ROUTES } from './settings-routes';
 

@@ -13,7 +13,7 @@ export function useTabSelection({
   // A change of `state` completes the last tap, after which `state` decides the highlight.
   const [completed, setCompleted] = useState({ state, tap });
   if (state !== completed.state) setCompleted({ state, tap });
-  const highlightedTap = useDeferredValue(tap);
+  const deferredTap = useDeferredValue(tap);
 
   const openTab = useEffectEvent((index: number) => {
     const route = state.routes[index];
@@ -22,8 +22,8 @@ export function useTabSelection({
     if (index !== state.index) navigation.navigate(route.name);
   });
   useEffect(() => {
-    if (highlightedTap) openTab(highlightedTap.index);
-  }, [highlightedTap]);
+    if (deferredTap) openTab(deferredTap.index);
+  }, [deferredTap]);
 
   const selectTab = (index: number): void => setTap({ index });
   return [tap && tap !== completed.tap ? tap.index : state.index, selectTab];

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card } from '@/components/card';
+import { RowGroup } from '@/components/row-group';
 import { Text } from '@/components/text';
 
 interface Fact {
@@ -11,13 +11,9 @@ interface Fact {
 
 export function FactList({ facts }: { facts: readonly Fact[] }): ReactElement {
   return (
-    <Card className="px-4">
-      {facts.map(({ label, value, explanation }, index) => (
-        <View
-          key={label}
-          accessible
-          className={`gap-0.5 py-3 ${index > 0 ? 'border-t border-border' : ''}`}
-        >
+    <RowGroup>
+      {facts.map(({ label, value, explanation }) => (
+        <View key={label} accessible className="gap-0.5 py-3">
           <View className="flex-row flex-wrap justify-between gap-x-4">
             <Text variant="labelStrong">{label}</Text>
             <Text variant="label" className="shrink">
@@ -31,6 +27,6 @@ export function FactList({ facts }: { facts: readonly Fact[] }): ReactElement {
           )}
         </View>
       ))}
-    </Card>
+    </RowGroup>
   );
 }

@@ -9,6 +9,7 @@ import {
   useReorderPalettePaints,
   useRestorePalettePaint,
 } from '@/hooks/use-palettes';
+import { useShowSaveError } from '../../shared/use-show-save-error';
 
 /** Each function keeps its identity, shows a toast if it fails, and resolves to whether it saved. */
 export interface PaintEdits {
@@ -23,6 +24,7 @@ export function usePaintEdits({ id: paletteId, paints }: Palette): PaintEdits {
   const { mutateAsync: remove } = useRemovePalettePaint();
   const { mutateAsync: restore } = useRestorePalettePaint();
   const showToast = useShowToast();
+  const showSaveError = useShowSaveError();
   const latestPaints = useRef(paints);
   useEffect(() => {
     latestPaints.current = paints;
@@ -30,10 +32,10 @@ export function usePaintEdits({ id: paletteId, paints }: Palette): PaintEdits {
 
   const reportFailure = useCallback(
     (error: unknown) => {
-      showToast({ message: getSaveErrorMessage(error) });
+      showSaveError(error);
       return false;
     },
-    [showToast],
+    [showSaveError],
   );
 
   const reorderPaints = useCallback(

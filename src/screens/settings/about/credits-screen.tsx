@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/notice';
+import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { navigateBack } from '../../routes';
 import { FactRow } from '../fact-row';
-import { RowGroup } from '../row-group';
 import { Section } from '../section';
 
 export function CreditsScreen(): ReactElement {

@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
+import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import licenses from '../../../../assets/licenses.json';
 import { navigateBack } from '../../routes';
-import { RowGroup } from '../row-group';
 
 type License = (typeof licenses)[number];
 

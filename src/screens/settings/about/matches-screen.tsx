@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
+import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { MatchSwatch } from '@/components/swatch/match-swatch';
 import { Text } from '@/components/text';
@@ -9,7 +10,6 @@ import { describeColor } from '@/domain/color/describe-color';
 import { computeMatchPct, GOOD_MATCH_PCT } from '@/domain/mixing/match';
 import { navigateBack } from '../../routes';
 import { FactRow } from '../fact-row';
-import { RowGroup } from '../row-group';
 import { Section } from '../section';
 
 const EXAMPLE_TARGET_HEX = '#7FA05C';

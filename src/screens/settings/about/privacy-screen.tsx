@@ -4,11 +4,11 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Image from 'lucide-react-native/icons/image';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
+import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { navigateBack } from '../../routes';
 import { FactRow } from '../fact-row';
-import { RowGroup } from '../row-group';
 
 export function PrivacyScreen(): ReactElement {
   return (

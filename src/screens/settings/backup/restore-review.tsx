@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
+import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import type { BackupSummary } from '@/domain/backup/backup-summary';
 import { formatBackupTime } from '../format-backup-time';
-import { RowGroup } from '../row-group';
 import { BackupStatus } from './backup-status';
 import { formatNumber, hasRecords, RECORD_LABELS } from './record-labels';
 import type { BackupFlow } from './use-backup-flow';

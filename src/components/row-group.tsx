@@ -1,6 +1,6 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from '@/components/card';
+import { Card } from './card';
 
 /** A card with a rule between its children. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {
