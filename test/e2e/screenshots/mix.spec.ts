@@ -20,11 +20,11 @@ const LONG_NAME_PAINT_IDS = [
 const ADD_BUTTON_NAME = /^Add .* to palette$/;
 
 const getFirstCard = (page: Page) => page.getByRole('button', { name: /% match, / }).first();
-const click = (page: Page, name: string | RegExp) =>
+const clickButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name }).first().click();
 
 async function closeSheet(page: Page) {
-  await click(page, 'Close');
+  await clickButton(page, 'Close');
   await page.getByRole('button', { name: 'Close' }).waitFor({ state: 'detached' });
 }
 
@@ -39,14 +39,14 @@ test('suggestions and the editor', async ({ page }) => {
 
   // A reload releases the heights that the rows kept from the large-text capture.
   await page.reload();
-  await click(page, /^Switch palette/);
+  await clickButton(page, /^Switch palette/);
   await capture(page, 'mix-palette-sheet');
   await closeSheet(page);
 
   await getFirstCard(page).click();
-  await click(page, 'Less water');
+  await clickButton(page, 'Less water');
   await capture(page, 'mix-editor', { allSizes: true });
-  await click(page, /^Swap /);
+  await clickButton(page, /^Swap /);
   await capture(page, 'mix-editor-swap');
 });
 
@@ -72,7 +72,7 @@ test('a difficult target', async ({ page }) => {
   await capture(page, 'mix-difficult', { allSizes: true });
 
   await page.reload();
-  await click(page, 'Improve match');
+  await clickButton(page, 'Improve match');
   await page.getByRole('button', { name: ADD_BUTTON_NAME }).first().waitFor();
   await capture(page, 'mix-improve-match', { allSizes: true });
   await closeSheet(page);

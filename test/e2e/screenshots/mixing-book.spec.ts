@@ -17,7 +17,7 @@ const RECIPES = [
   ['Sap green glaze', 'foliage', '#80AE6A', 'ds-sap-green', 'ds-cerulean-blue'],
 ];
 
-const click = (page: Page, name: string | RegExp) =>
+const clickButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).last().click();
 
 async function seedBook(library: Library) {
@@ -51,26 +51,26 @@ test('the list and a recipe', async ({ page }) => {
   await capture(page, 'book-list', { allSizes: true });
   await page.getByRole('searchbox').fill('harbour');
   await capture(page, 'book-no-results');
-  await click(page, 'Show all recipes');
+  await clickButton(page, 'Show all recipes');
 
-  await click(page, /^Storm cloud, /);
+  await clickButton(page, /^Storm cloud, /);
   await capture(page, 'book-recipe', { allSizes: true });
   await page.getByText(/^Every match is an estimate/).scrollIntoViewIfNeeded();
   await capture(page, 'book-recipe-photo');
-  await click(page, 'Delete recipe');
+  await clickButton(page, 'Delete recipe');
   await capture(page, 'book-delete');
 });
 
 test('the form', async ({ page }) => {
   await seedBrowser(page, seedBook);
   await openApp(page, getEditorUrl({ ratioA: '80', water: '20' }));
-  await click(page, 'Save to Mixing Book');
-  await click(page, 'Add tag foliage');
+  await clickButton(page, 'Save to Mixing Book');
+  await clickButton(page, 'Add tag foliage');
   await capture(page, 'book-form', { allSizes: true });
   await page.getByLabel('Name', { exact: true }).fill('');
-  await click(page, 'Save recipe');
+  await clickButton(page, 'Save recipe');
   await capture(page, 'book-form-error');
-  await click(page, 'Back');
+  await clickButton(page, 'Back');
   await capture(page, 'book-form-discard');
 });
 
@@ -88,8 +88,8 @@ test('a removed paint and long text', async ({ page }) => {
   await openApp(page, '/mixing-book');
   await page.getByText(/^Sunlit hedgerow/).waitFor();
   await capture(page, 'book-long-text');
-  await click(page, /^Sunlit hedgerow/);
+  await clickButton(page, /^Sunlit hedgerow/);
   await capture(page, 'book-recipe-removed-paint');
-  await click(page, 'Reopen in editor');
+  await clickButton(page, 'Reopen in editor');
   await capture(page, 'book-editor-removed-paint', { allSizes: true });
 });

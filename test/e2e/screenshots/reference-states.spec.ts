@@ -90,6 +90,7 @@ test('samples whose mixes could not be prepared', async ({ page }) => {
   await page.getByRole('button', { name: 'Make active' }).click();
   await openTab(page, 'Reference');
   await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
+  await page.getByText(/^Mix now uses/).waitFor({ state: 'detached' });
   await capture(page, 'reference-mixes-error');
 });
 

@@ -13,8 +13,11 @@ const POINTS = [
   { x: 0.65, y: 0.62 },
 ];
 
-const click = (page: Page, name: string | RegExp, role: 'button' | 'radio' | 'switch' = 'button') =>
-  page.getByRole(role, { name }).first().click();
+const clickButton = (
+  page: Page,
+  name: string | RegExp,
+  role: 'button' | 'radio' | 'switch' = 'button',
+) => page.getByRole(role, { name }).first().click();
 
 /** A barn in snow, underexposed and in blue light. */
 function drawDimSnowScene() {
@@ -43,9 +46,9 @@ test('first photo', async ({ page }) => {
   await capture(page, 'reference-empty');
 
   await page.evaluate(() => localStorage.setItem('photoPermission', 'denied'));
-  await click(page, 'Pick photo');
+  await clickButton(page, 'Pick photo');
   await capture(page, 'reference-permission');
-  await click(page, 'Open Settings');
+  await clickButton(page, 'Open Settings');
 
   await pickFile(page, Uint8Array.of(1, 2, 3));
   await page.getByText('Couldn’t open that photo').waitFor();
@@ -78,26 +81,26 @@ test('adjusting a sample', async ({ page }) => {
   await page.getByText('Best mix for sample 3').waitFor();
   await capture(page, 'reference-selected');
 
-  await click(page, 'Show zoom and move buttons');
-  await click(page, 'Zoom in');
+  await clickButton(page, 'Show zoom and move buttons');
+  await clickButton(page, 'Zoom in');
   await capture(page, 'reference-controls');
 
-  await click(page, 'Remove sample 2');
+  await clickButton(page, 'Remove sample 2');
   await page.getByText('Sample removed').waitFor();
   await capture(page, 'reference-sample-removed');
 });
 
 test('views', async ({ page }) => {
   await openScene(page, loadScene('tulips'), []);
-  await click(page, 'Suggest colours');
+  await clickButton(page, 'Suggest colours');
   await page.getByText('% match').first().waitFor();
   await capture(page, 'reference-suggested');
 
-  await click(page, 'Values', 'radio');
-  await click(page, '5 steps', 'radio');
+  await clickButton(page, 'Values', 'radio');
+  await clickButton(page, '5 steps', 'radio');
   await capture(page, 'reference-values');
 
-  await click(page, 'My paints', 'radio');
+  await clickButton(page, 'My paints', 'radio');
   await page.getByText('Your paints reach').waitFor();
   await capture(page, 'reference-my-paints');
 });
@@ -109,14 +112,14 @@ test('unreachable colors', async ({ page }) => {
     await seedPhoto(library, loadScene('canyon'), POINTS);
   });
   await openApp(page, '/reference');
-  await click(page, 'My paints', 'radio');
-  await click(page, /Hatch/, 'switch');
+  await clickButton(page, 'My paints', 'radio');
+  await clickButton(page, /Hatch/, 'switch');
   await capture(page, 'reference-unreachable');
 });
 
 test('white point', async ({ page }) => {
   const touch = await openScene(page, drawDimSnowScene());
-  await click(page, 'Set white');
+  await clickButton(page, 'Set white');
   await capture(page, 'reference-choosing-white');
 
   await touch.tap({ x: 0.15, y: 0.72 });
@@ -137,10 +140,10 @@ test('photo list', async ({ page }) => {
   await page.getByText('This photo can’t be opened').waitFor();
   await capture(page, 'reference-corrupt');
 
-  await click(page, 'Photos');
+  await clickButton(page, 'Photos');
   await capture(page, 'photos-list', { allSizes: true });
 
-  await click(page, /^Delete photo of/);
+  await clickButton(page, /^Delete photo of/);
   await capture(page, 'photos-delete');
 });
 
